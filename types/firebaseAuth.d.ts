@@ -1,0 +1,8 @@
+import type {Persistence, ReactNativeAsyncStorage} from 'firebase/auth';
+
+// The package ships this function in its native build but leaves it out of its types.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(
+    storage: ReactNativeAsyncStorage,
+  ): Persistence;
+}

@@ -1,0 +1,5 @@
+import type {Coordinates} from './position';
+
+export interface NativeMapProps {
+  pins: Coordinates[];
+}

@@ -1,0 +1,3 @@
+export interface WebPageProps {
+  source: {uri: string} | {html: string; baseUrl: string};
+}
