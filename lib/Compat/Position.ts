@@ -1,0 +1,3 @@
+import type {PositionSource} from '../../types/position';
+
+export const phonePosition = {} as PositionSource;

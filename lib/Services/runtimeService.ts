@@ -1,0 +1,16 @@
+import {createContext, useContext} from 'react';
+import type {Runtime} from '../../types/runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime needs App above it.');
+  }
+  return runtime;
+}
+
+export function useFirebase() {
+  return useRuntime().firebase;
+}

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const dealersSlice = createSlice({
+  name: 'dealers',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const newsSlice = createSlice({
+  name: 'news',
+  initialState: {},
+  reducers: {},
+});

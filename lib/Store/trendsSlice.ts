@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const trendsSlice = createSlice({
+  name: 'trends',
+  initialState: {},
+  reducers: {},
+});
