@@ -1,0 +1,30 @@
+import type {BuildOptions} from 'esbuild';
+import manifest from '../package.json';
+
+const dependencies = {
+  'firebase-admin': manifest.dependencies['firebase-admin'],
+  'firebase-functions': manifest.dependencies['firebase-functions'],
+};
+
+/** The package.json beside a functions bundle. */
+export const functionsManifest = {
+  name: 'dialtide-functions',
+  private: true,
+  main: 'index.js',
+  engines: {node: '22'},
+  dependencies,
+  // Later versions ask for Node 24.
+  overrides: {'@firebase/util': '1.15.3'},
+};
+
+export function functionsBuildOptions(entry: string, folder: string) {
+  return {
+    entryPoints: [entry],
+    outfile: `${folder}/index.js`,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    metafile: true,
+  } satisfies BuildOptions;
+}
