@@ -1,0 +1,108 @@
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  watch,
+  writeFileSync,
+} from 'node:fs';
+import {dirname, resolve} from 'node:path';
+import {context as createBuild} from 'esbuild';
+import {
+  functionsBuildOptions,
+  functionsManifest,
+} from '../../scripts/functionsBuild';
+import {HOST, PROJECT_ID} from '../addresses';
+import {portOffset, ports, runFolder} from './environment';
+import {onEnd} from './lifetime';
+import {startProgram} from './program';
+
+function writeRunFile(name: string, content: string | object) {
+  const path = `${runFolder}/${name}`;
+  mkdirSync(dirname(path), {recursive: true});
+  writeFileSync(
+    path,
+    typeof content === 'string' ? content : JSON.stringify(content),
+    {mode: 0o600},
+  );
+}
+
+async function buildFunctions(settings: Record<string, string | undefined>) {
+  const lines = Object.entries({
+    ...settings,
+    DIALTIDE_PORT_OFFSET: portOffset,
+  }).map(([name, value]) => `${name}=${JSON.stringify(value)}`);
+  writeRunFile('functions/.env.local', lines.join('\n'));
+  writeRunFile('functions/package.json', functionsManifest);
+  const build = await createBuild(
+    functionsBuildOptions('dev/functions/index.ts', `${runFolder}/functions`),
+  );
+  onEnd(() => build.dispose());
+  await build.rebuild();
+  await build.watch();
+}
+
+export function readRules() {
+  const areas = readdirSync('rules')
+    .filter(name => name.endsWith('.rules'))
+    .map(name => readFileSync(`rules/${name}`, 'utf8'));
+  return readFileSync('firestore.rules', 'utf8').replace('// AREAS', () =>
+    areas.join('\n'),
+  );
+}
+
+// The CLI refuses a rules file outside its project folder.
+function mirrorRules() {
+  const copy = () => writeRunFile('firestore.rules', readRules());
+  copy();
+  watch('rules', () => setTimeout(copy, 500));
+}
+
+export async function startEmulators(
+  settings: Record<string, string | undefined>,
+) {
+  const at = (port: number) => ({host: HOST, port});
+  writeRunFile('firebase.json', {
+    firestore: {rules: 'firestore.rules'},
+    functions: {source: 'functions', runtime: 'nodejs22'},
+    emulators: {
+      auth: at(ports.auth),
+      firestore: {...at(ports.firestore), websocketPort: ports.firestoreSocket},
+      functions: at(ports.functions),
+      hub: at(ports.hub),
+      logging: at(ports.logging),
+      eventarc: at(ports.eventarc),
+      tasks: at(ports.tasks),
+      ui: {enabled: false},
+      singleProjectMode: false,
+    },
+  });
+  // A fresh message of the day keeps the CLI from fetching one.
+  writeRunFile('config/configstore/firebase-tools.json', {
+    motd: {fetched: Date.now()},
+  });
+  mirrorRules();
+  await buildFunctions(settings);
+
+  await startProgram({
+    name: 'emulators',
+    command: 'firebase',
+    args: [
+      'emulators:start',
+      '--only',
+      'auth,firestore,functions',
+      '--project',
+      PROJECT_ID,
+    ],
+    cwd: runFolder,
+    env: {
+      XDG_CONFIG_HOME: resolve(runFolder, 'config'),
+      NO_UPDATE_NOTIFIER: '1',
+      npm_config_offline: 'true',
+      METADATA_SERVER_DETECTION: 'none',
+      FUNCTIONS_EMULATOR_PARALLEL: '4',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '90',
+    },
+    readyWhen: /All emulators ready/,
+    failedWhen: /Failed to load function definition/,
+  });
+}

@@ -1,0 +1,3 @@
+import type {Photos} from '../../types/photos';
+
+export const browserPhotos = {} as Photos;

@@ -1,0 +1,5 @@
+export interface ReceivedMail {
+  to: string[];
+  subject: string;
+  text: string;
+}

@@ -1,0 +1,6 @@
+import {Router} from 'express';
+import type {BackendOptions} from '../backend/options';
+
+export function createMarketplacesStandIn(_options: BackendOptions) {
+  return Router();
+}

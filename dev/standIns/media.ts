@@ -1,0 +1,5 @@
+import {Router} from 'express';
+
+export function createMediaStandIn(_folder: string) {
+  return Router();
+}
