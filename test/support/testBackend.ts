@@ -1,0 +1,9 @@
+import {checkPrerequisites} from '../../dev/backend/prerequisites';
+
+// Loaded on demand: suites that need no backend should not wait for its imports.
+export async function startTestBackend({hasPreview}) {
+  await checkPrerequisites(['metro']);
+  const {startBackend} = require('../../dev/backend/startBackend');
+  const {startBuiltPreview} = require('../../dev/backend/previewServer');
+  await Promise.all([startBackend(), hasPreview && startBuiltPreview()]);
+}
