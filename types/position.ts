@@ -3,7 +3,11 @@ export interface Coordinates {
   lng: number;
 }
 
+export const POSITION_DEADLINE_MS = 5000;
+
+/** Both calls reject with a Failure. */
 export interface PositionSource {
-  /** Asks for permission when needed. Rejects with a Failure. */
+  /** Shows the system's question, unless it has been answered. */
+  askPermission?(): Promise<void>;
   current(): Promise<Coordinates>;
 }
