@@ -18,6 +18,16 @@ export const ratesSchema = z.object({
   asOf: instantSchema,
 });
 
+/** One currency's rate for each day from `firstDay` on, with 0 where none was published. */
+export const rateHistoryPath = (currency: string) => `rates/${currency}`;
+export const rateHistorySchema = z.object({
+  currency: currencySchema,
+  firstDay: z.number(),
+  perUsd: z.string().transform((packed): number[] => JSON.parse(packed)),
+  asOf: instantSchema,
+});
+
+export type RateHistory = z.infer<typeof rateHistorySchema>;
 export type Money = z.infer<typeof moneySchema>;
 export type Rates = z.infer<typeof ratesSchema>;
 export type PerUsd = Rates['perUsd'];

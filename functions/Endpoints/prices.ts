@@ -1,4 +1,5 @@
 import type {Callable, Job} from '../context';
+import {refreshRates} from '../Services/ratesService';
 
 export const callables: Callable[] = [];
-export const jobs: Job[] = [];
+export const jobs: Job[] = [refreshRates];

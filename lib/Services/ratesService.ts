@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {LATEST_RATES_PATH, ratesSchema, type Money} from '../../types/money';
 import {readDoc} from '../Apis/firestore';
+import {fetchRateHistory} from '../Apis/prices';
 import {areRatesStale, convert, formatMoney} from '../Helpers/moneyHelper';
 import {HOUR} from '../Helpers/timeHelper';
 import {keptOffline} from './offlineCopyService';
@@ -13,6 +14,17 @@ export function useLatestRates() {
   return useQuery({
     queryKey: ['rates', 'latest'],
     queryFn: () => readDoc(db, LATEST_RATES_PATH, ratesSchema),
+    staleTime: HOUR,
+    ...keptOffline,
+  });
+}
+
+/** Each day's rate for one currency. Its data is null for dollars. */
+export function useRateHistory(currency: string) {
+  const {db} = useFirebase();
+  return useQuery({
+    queryKey: ['rates', currency],
+    queryFn: () => fetchRateHistory(db, currency),
     staleTime: HOUR,
     ...keptOffline,
   });
