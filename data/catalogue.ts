@@ -1,5 +1,17 @@
 import {catalogueSchema} from '../types/catalogue';
-import brands from './brands.json';
+import german from './brands/german.json';
+import japanese from './brands/japanese.json';
+import swissMajor from './brands/swissMajor.json';
 import references from './references.json';
 
-export const catalogue = catalogueSchema.parse({brands, references});
+const brandsByCategory = {swissMajor, german, japanese};
+
+export const catalogue = catalogueSchema.parse({
+  brands: Object.entries(brandsByCategory)
+    .flatMap(([category, brands]) =>
+      brands.map(brand => ({...brand, category})),
+    )
+    // Ids are folded names, so this is A to Z, and the phone need not sort.
+    .sort((a, b) => (a.id < b.id ? -1 : 1)),
+  references,
+});
