@@ -40,7 +40,7 @@ const MAY_IMPORT = {
   'functions/Apis': ['functions/Helpers'],
   'functions/Helpers': [],
   admin: ['functions'],
-  scripts: ['data', 'package.json'],
+  scripts: ['data', 'locales', 'styles/tokens.ts', 'package.json'],
 };
 
 const hermesLacks = 'Hermes lacks this, or gets it wrong on a phone.';

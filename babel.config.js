@@ -2,6 +2,9 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', {moduleName: '@env', path: '.env'}],
+    [
+      'module:react-native-dotenv',
+      {moduleName: '@env', path: '.env', quiet: true},
+    ],
   ],
 };
