@@ -25,16 +25,8 @@ function startMetro() {
   return startProgram({
     name: 'metro',
     command: process.execPath,
-    args: [
-      'node_modules/react-native/cli.js',
-      'start',
-      '--host',
-      HOST,
-      '--port',
-      String(ports.metro),
-      '--no-interactive',
-    ],
-    readyWhen: /Dev server ready/,
+    args: ['dev/phone/metroServer.js', HOST, String(ports.metro)],
+    readyWhen: /Welcome to Metro/,
   });
 }
 
