@@ -1,5 +1,7 @@
-import type {BuildOptions} from 'esbuild';
+import {existsSync, copyFileSync, writeFileSync} from 'node:fs';
+import {build, type BuildOptions} from 'esbuild';
 import manifest from '../package.json';
+import type {BuiltBundle} from './releaseCheck';
 
 const dependencies = {
   'firebase-admin': manifest.dependencies['firebase-admin'],
@@ -27,4 +29,21 @@ export function functionsBuildOptions(entry: string, folder: string) {
     external: Object.keys(dependencies),
     metafile: true,
   } satisfies BuildOptions;
+}
+
+/** A folder that the Firebase CLI can deploy as it is. */
+export async function bundleReleaseFunctions(
+  folder: string,
+  settingsFile?: string,
+): Promise<BuiltBundle> {
+  const options = functionsBuildOptions('functions/index.ts', folder);
+  const {metafile} = await build(options);
+  writeFileSync(
+    `${folder}/package.json`,
+    JSON.stringify(functionsManifest, null, 2),
+  );
+  if (settingsFile && existsSync(settingsFile)) {
+    copyFileSync(settingsFile, `${folder}/.env`);
+  }
+  return {file: options.outfile, sources: Object.keys(metafile.inputs)};
 }
