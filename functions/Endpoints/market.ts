@@ -1,4 +1,6 @@
 import type {Callable, Job} from '../context';
+import {searchMarket} from '../Services/marketSearchService';
+import {findReferenceListings} from '../Services/watchListingsService';
 
-export const callables: Callable[] = [];
+export const callables: Callable[] = [searchMarket, findReferenceListings];
 export const jobs: Job[] = [];

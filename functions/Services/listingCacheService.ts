@@ -1,0 +1,85 @@
+import type {Timestamp} from 'firebase-admin/firestore';
+import {warn} from 'firebase-functions/logger';
+import {withDeadline} from '../../lib/Helpers/deadlineHelper';
+import {DAY, MINUTE} from '../../lib/Helpers/timeHelper';
+import type {MarketSource} from '../../types/listing';
+import type {OfferPage} from '../../types/offer';
+import {
+  keywordsOf,
+  SOURCE_TIMEOUT_MS,
+  type PageRequest,
+} from '../Apis/marketplace';
+import type {Caller, ServerContext} from '../context';
+import {hashOf} from '../Helpers/hashHelper';
+import {openSource} from './marketplacesService';
+import {spendAllowance, type RateLimit} from './rateLimitService';
+
+export const CACHE_MS = 10 * MINUTE;
+
+// Only calls that reach a marketplace count, as the rest spend no one's quota.
+export const SEARCH_LIMITS: [RateLimit, RateLimit] = [
+  {name: 'marketMinute', most: 40, windowMs: MINUTE, reason: 'market/tooFast'},
+  {name: 'marketDay', most: 400, windowMs: DAY, reason: 'market/dailyLimit'},
+];
+
+type SearchRequest = Omit<PageRequest, 'isBulk'>;
+
+/** Resolves to null when the source is unavailable. */
+export type ReadPage = (
+  source: MarketSource,
+  request: SearchRequest,
+) => Promise<OfferPage | null>;
+
+async function fetchAndKeep(
+  context: ServerContext,
+  source: MarketSource,
+  request: SearchRequest,
+  path: string,
+) {
+  const {fetchPage, close} = await openSource(context, source, 'search');
+  const page = await withDeadline(
+    fetchPage(
+      {...request, isBulk: false},
+      AbortSignal.timeout(SOURCE_TIMEOUT_MS),
+    ),
+    SOURCE_TIMEOUT_MS,
+  ).catch((error: Error) => {
+    warn('A marketplace is unavailable.', {source, cause: error.message});
+    return null;
+  });
+  await Promise.all([
+    close(),
+    // As one string, a page is read and written several times faster than as fields.
+    page &&
+      context.db.doc(path).set({
+        page: JSON.stringify(page),
+        expiresAt: new Date(context.now() + CACHE_MS),
+      }),
+  ]);
+  return page;
+}
+
+/** Reads pages for one call. Its first miss of the cache counts against the caller's limits. */
+export function createPageReader(
+  context: ServerContext,
+  {uid, address}: Caller,
+): ReadPage {
+  let allowance: Promise<unknown> | undefined;
+  return async (source, {text, filters, sort, page}) => {
+    const words = keywordsOf(text).join(' ').toLowerCase();
+    const request = {text: words, filters, sort, page};
+    const path = `listingCache/${hashOf(source, JSON.stringify(request))}`;
+    const kept = (await context.db.doc(path).get()).data() as
+      | {page: string; expiresAt: Timestamp}
+      | undefined;
+    if (kept && kept.expiresAt.toMillis() > context.now()) {
+      return JSON.parse(kept.page) as OfferPage;
+    }
+    await (allowance ??= Promise.all(
+      SEARCH_LIMITS.map(limit =>
+        spendAllowance(context, limit, uid ?? address),
+      ),
+    ));
+    return fetchAndKeep(context, source, request, path);
+  };
+}
