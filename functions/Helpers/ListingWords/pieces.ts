@@ -1,0 +1,170 @@
+import type {Wordings} from '../lexiconHelper';
+
+/** What sellers describe a whole watch by, and also sell on its own. */
+export const FEATURES = {
+  dial: {
+    en: 'dial, dials, dail, face',
+    de: '-zifferblatt, -ziffernblatt, zifferblätter, blatt, zb',
+    fr: 'cadran',
+    it: 'quadrante',
+    es: 'esfera',
+    nl: 'wijzerplaat',
+    ja: '文字盤, 文字板, ダイヤル, ダイアル',
+  },
+  bezel: {
+    en: 'bezel, bezels, bazel',
+    de: '-lünette, -luenette',
+    it: 'ghiera, lunetta',
+    es: 'bisel',
+    ja: 'ベゼル',
+  },
+  strap: {
+    en: 'bracelet, bracelets, strap, straps, bands, belt',
+    de: '-band, -bänder',
+    it: 'bracciale, cinturino',
+    es: 'correa, brazalete, armis',
+    ja: 'ベルト, バンド, ブレスレット, ブレス, ストラップ',
+  },
+  case: {
+    en: 'case',
+    de: '-gehäuse, -gehaeuse',
+    fr: 'boîtier',
+    it: 'cassa',
+    ja: 'ケース',
+  },
+} satisfies Wordings;
+
+/** What the title of a whole watch mentions only now and then. */
+export const DETAILS = {
+  hands: {
+    en: 'hands, hand',
+    de: '-zeiger',
+    fr: 'aiguille, aiguilles',
+    it: 'lancette, sfere',
+    es: 'agujas, manecillas',
+  },
+  crystal: {
+    en: 'crystal, glass, plexi, plexiglass',
+    de: '-glas',
+    fr: 'verre',
+    it: 'vetro',
+    es: 'cristal',
+    ja: '風防, ガラス',
+  },
+  crown: {
+    en: 'crown',
+    de: '-krone',
+    fr: 'couronne',
+    it: 'corona',
+    ja: 'リューズ, リュウズ, 竜頭',
+  },
+  clasp: {
+    en: 'clasp, buckle, deployant',
+    de: '-schließe, schnalle, -verschluss',
+    fr: 'boucle, fermoir',
+    it: 'fibbia, chiusura',
+    es: 'hebilla, cierre',
+    ja: 'バックル, 尾錠, クラスプ, 中留',
+  },
+  insert: {
+    en: 'insert, inserts',
+    de: '-inlay',
+    it: 'inserto',
+    ja: 'インサート',
+  },
+  back: {
+    en: 'caseback, case back',
+    fr: 'fond de boîte',
+    it: 'fondello',
+    ja: '裏蓋, 裏ぶた',
+  },
+  movement: {
+    en: 'movement',
+    de: 'werk, -uhrwerk, automatikwerk',
+    fr: 'mouvement',
+    it: 'movimento',
+    es: 'movimiento',
+    ja: 'ムーブメント',
+  },
+} satisfies Wordings;
+
+/** What a title names almost only when that thing is for sale. */
+export const GOODS = {
+  spare: {
+    en: `part, parts, spare, spares, link, links, endlink, endlinks, end piece,
+      end pieces, bezel insert, bezel ring, retaining ring, tension ring,
+      hand set, handset, hands set, set of hands, midcase, mid case,
+      middle case, case tube, tube, gasket, gaskets, o ring, stem, mainspring,
+      hairspring, spring bar, spring bars, springbar, springbars, click spring,
+      screw, screws, pusher, pushers, valve, rotor, oscillating weight,
+      balance, wheel, pinion, pallet fork, barrel, bridge, main plate,
+      mainplate, setting lever, date disc, date disk, extension, adapter,
+      adapters, mod kit, case kit`,
+    de: `-ersatzteil, -ersatzteile, teile, -glied, -glieder, -element,
+      -elemente, -anstoß, -anstöße, -einsatz, -einlage, -zeigersatz, zeigerset,
+      zeigerspiel, mittelteil, -deckel, gehäuseboden, boden, -tubus, -dichtung,
+      -dichtungen, dichtungssatz, -welle, -feder, -federsteg, -federstege,
+      federhaus, -schraube, -schrauben, -drücker, -ventil, schwungmasse, unruh,
+      -brücke, -scheibe, -verlängerung, glasring, haltering, spannring`,
+    fr: 'maillon, maillons, carrure, joint, joints, tige, poussoir, ressort',
+    it: `ricambio, ricambi, maglia, maglie, finali, terminali, guarnizione,
+      guarnizioni, valvola, molla, bilanciere, ruota, pulsante, anse`,
+    es: 'repuesto, recambio, eslabón, eslabones, junta, tija',
+    nl: 'schakel, schakels, onderdelen',
+    ja: `部品, パーツ, コマ, 駒, エンドリンク, フラッシュフィット, 弓カン, バネ棒,
+      ばね棒, パッキン, 巻真, 巻き芯, メインスプリング, 針セット, ベゼルインサート,
+      ベゼルディスク, 替えベルト, 替えバンド, 交換ベルト, 交換バンド, 時計ベルト,
+      時計バンド, 腕時計ベルト, 腕時計バンド`,
+  },
+  merchandise: {
+    en: `winder, watch roll, watch stand, display stand, display case,
+      travel case, storage case, pouch, protector, protection, protective,
+      tool kit, opener, screwdriver, loupe, clock, poster, art print,
+      print ad, advert, advertisement, catalog, catalogue, book, magazine,
+      keychain, keyring, key ring, cufflinks, pen, wallet, card holder, hat,
+      baseball cap, shirt, hoodie, mug, bag, sunglasses, necklace, cloth,
+      decal, artwork, wall art, blueprint`,
+    de: `uhrenbeweger, -schutz, -schutzfolie, -werkzeug, -öffner, wanduhr,
+      tischuhr, -katalog, prospekt, reklame, werbung, buch,
+      schlüsselanhänger, manschettenknöpfe, kugelschreiber, -tasche,
+      -aufsteller, -ständer, poliertuch, -kissen`,
+    fr: 'affiche, publicité, livre, porte clés, pochette',
+    it: 'catalogo, libro, pubblicità, portachiavi, gemelli',
+    es: 'llavero',
+    ja: `ワインディングマシーン, ワインダー, 保護フィルム, ガラスフィルム, フィルム,
+      収納, コレクションケース, カードケース, ウォッチケース, 時計ケース, 名刺入れ,
+      オープナー, 工具, 置時計, 置き時計, 掛け時計, 掛時計, ポスター, カタログ, 雑誌,
+      書籍, キーホルダー, カフス, ボールペン, 財布, バッグ, 鞄, サングラス,
+      ネックレス, ピアス`,
+  },
+} satisfies Wordings;
+
+/** What comes with a watch, and is also sold without one. */
+export const EXTRAS = {
+  box: {
+    en: 'boxes',
+    de: '-box, -karton, -etui, schachtel, ovp',
+    fr: 'boîte, écrin, coffret',
+    it: 'scatola',
+    es: 'caja, estuche',
+    nl: 'doos',
+    ja: '箱, ボックス',
+  },
+  papers: {
+    en: 'papers, paper, pap, card, warranty card, certificate, guarantee',
+    de: '-papiere, -papieren, -karte, -zertifikat, garantieschein',
+    fr: 'papiers, papier, certificat',
+    it: 'garanzia, documenti, certificato',
+    es: 'papeles, documentación',
+    ja: '保証書, 保証カード, ギャランティ, ギャラ',
+  },
+  trimmings: {
+    en: `booklet, booklets, brochure, instructions, instruction manual,
+      owners manual, user manual, tag, tags, hangtag, warranty, service, anchor`,
+    de: '-anleitung, beschreibung, broschüre, -heft, garantie, -siegel, anker',
+    fr: 'livret',
+    it: 'libretto, libretti, sigillo',
+    es: 'garantía, folleto',
+    ja: '冊子, 説明書',
+  },
+} satisfies Wordings;

@@ -1,0 +1,98 @@
+import {foldText} from '../../lib/Helpers/textHelper';
+
+/** How a brand's references are written, as parts of regular expressions. */
+interface Numbering {
+  /** What may stand before the number without changing the watch. */
+  prefix?: string;
+  /** The same after it: codes for the market, the strap or the dial. */
+  suffix?: string;
+  /** Codes that make it another reference, even when written apart. */
+  variant?: string;
+}
+
+const ROLEX_BEZELS = 'ln|lb|blro|blnr|chnr|grnr|vtnr';
+
+const NUMBERINGS: Record<string, Numbering> = {
+  'a-lange-sohne': {prefix: 'ls', suffix: '[a-z]{1,2}'},
+  'audemars-piguet': {suffix: '(?:oo|zz)\\w+'},
+  breitling: {suffix: '(?<=\\b\\w{6})\\w\\w(?:\\d[a-z]\\d[a-z]\\d)?'},
+  cartier: {prefix: 'cr'},
+  casio: {suffix: 'j[fr]|[cde]r|[de]f'},
+  'grand-seiko': {suffix: '[gj]'},
+  iwc: {prefix: 'iw'},
+  'jaeger-lecoultre': {prefix: 'q'},
+  omega: {prefix: 'o', suffix: '(?<=\\b\\d{4}\\.?\\d\\d)\\.?00'},
+  panerai: {suffix: '[a-z]'},
+  rolex: {
+    prefix: 'm',
+    // Bezel codes became part of the reference with the sixth digit.
+    suffix: `-\\d{4}|t|n?[agr]|(?<=(?<!\\d)\\d{5})t? ?(?:${ROLEX_BEZELS})`,
+    variant: `t? ?lv|gv|[rt]br|rbow|sa(?:ru|br|nr|ts|co)|(?<=\\d{6}\\W*)(?:${ROLEX_BEZELS})`,
+  },
+  seiko: {suffix: '[jkp][\\dc]?'},
+  tudor: {prefix: 'm', suffix: '-\\d{4}'},
+};
+
+const GAP = '[ ./_–‐−-]{0,3}';
+/** From this length a number is safe to recognise however it is punctuated. */
+const LONG_NUMBER = 6;
+
+const START = '(?<![a-z\\d]|\\d\\.)(?:r[ei]f|[a-z]{5,})?';
+const END = '(?![a-z\\d]|(?<=\\d)\\.\\d)';
+const OTHER_NUMBER_BEFORE =
+  /(?:[$€£¥]|\b(?:[ck]al(?:ib(?:er|re|ro)?)?|eta|year|anno|bj|limited to))[ .:]*$/;
+const OTHER_NUMBER_AFTER =
+  /^ ?(?:[€円本年](?! ?\d)|(?:euro?|usd|chf|ft|feet|meters?|pcs|pieces)\b(?! ?\d))/;
+const COMPARISON_BEFORE =
+  /\b(?:not|nicht|keine?|like|wie|vs|than|replaces|successor|nachfolger)(?: (?:an?|the|to|of|der|von))?[ .]+$/;
+const COMPARISON_AFTER = /^[ -]?(?:(?:style|stil|look|type)\b|風(?!防)|タイフ)/;
+
+/** The number without the parts that sellers may leave off. */
+export function coreOf(refNumber: string, brandId: string): string {
+  const {prefix = '', suffix = ''} = NUMBERINGS[brandId] ?? {};
+  return foldText(refNumber)
+    .trim()
+    .replace(/^ref(?:erence)?\b\W*/, '')
+    .replace(new RegExp(`^(?:${prefix}) ?(?=\\d)`), '')
+    .replace(new RegExp(`(?:${suffix})$`), '')
+    .replace(/^pam\W*0*/, 'pam');
+}
+
+function spell(core: string) {
+  const groups = core.match(/\p{L}+|\d+/gu) ?? [];
+  return groups
+    .map(group =>
+      group.length >= LONG_NUMBER ? [...group].join('[./-]?') : group,
+    )
+    .join(groups[0] === 'pam' ? `${GAP}0*` : GAP);
+}
+
+/**
+ * Returns a function that gives where a folded title first names one of a
+ * brand's references as the thing on offer, or -1.
+ */
+export function createReferenceFinder(cores: string[], brandId: string) {
+  const {prefix = '', suffix = '', variant} = NUMBERINGS[brandId] ?? {};
+  const spellings = cores.map(spell).filter(Boolean).join('|') || '(?!)';
+  const noVariant = variant ? `(?!${GAP}(?:${variant})(?![a-z]))` : '';
+  const pattern = new RegExp(
+    `${START}(?:${prefix})?(?:${spellings})${noVariant}(?:${suffix})?${END}`,
+    'g',
+  );
+  return (text: string): number => {
+    pattern.lastIndex = 0;
+    for (let found; (found = pattern.exec(text)); ) {
+      const before = text.slice(0, found.index);
+      const after = text.slice(pattern.lastIndex);
+      if (
+        !OTHER_NUMBER_BEFORE.test(before) &&
+        !COMPARISON_BEFORE.test(before) &&
+        !OTHER_NUMBER_AFTER.test(after) &&
+        !COMPARISON_AFTER.test(after)
+      ) {
+        return found.index;
+      }
+    }
+    return -1;
+  };
+}
