@@ -1,5 +1,7 @@
 export const PROJECT_ID = 'demo-dialtide';
+export const RELEASE_REGION = 'europe-west6';
 export const HOST = '127.0.0.1';
+export const SUPPORT_EMAIL = 'support@dialtide.test';
 
 const BASE_PORTS = {
   metro: 8081,

@@ -1,5 +1,6 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import about from './en/about.json';
 import account from './en/account.json';
 import brands from './en/brands.json';
 import common from './en/common.json';
@@ -10,11 +11,13 @@ import finder from './en/finder.json';
 import market from './en/market.json';
 import moderation from './en/moderation.json';
 import news from './en/news.json';
+import policies from './en/policies.json';
 import profile from './en/profile.json';
 import trends from './en/trends.json';
 import wrist from './en/wrist.json';
 
 const en = {
+  about,
   account,
   brands,
   common,
@@ -25,6 +28,7 @@ const en = {
   market,
   moderation,
   news,
+  policies,
   profile,
   trends,
   wrist,

@@ -43,6 +43,8 @@ export type Share = (content: {
 export interface Runtime {
   firebase: FirebaseHandles;
   region: DeviceRegion;
+  /** Where members can write to the operator. */
+  supportEmail: string;
   links: Links;
   share: Share;
   photos: Photos;

@@ -31,6 +31,7 @@ jobs:
           FIREBASE_PROJECT_ID: ${{ vars.FIREBASE_PROJECT_ID }}
           FIREBASE_APP_ID: ${{ vars.FIREBASE_APP_ID }}
           FUNCTIONS_REGION: ${{ vars.FUNCTIONS_REGION }}
+          SUPPORT_EMAIL: ${{ vars.SUPPORT_EMAIL }}
           ANDROID_MAPS_KEY: ${{ secrets.ANDROID_MAPS_KEY }}
           ANDROID_KEYSTORE: ${{ runner.temp }}/release.keystore
           ANDROID_KEYSTORE_BASE64: ${{ secrets.ANDROID_KEYSTORE_BASE64 }}
@@ -39,7 +40,7 @@ jobs:
           ANDROID_KEY_PASSWORD: ${{ secrets.ANDROID_KEY_PASSWORD }}
           BUILD_NUMBER: ${{ github.run_number }}
         run: |
-          : "${FIREBASE_API_KEY:?}" "${FIREBASE_PROJECT_ID:?}" "${FIREBASE_APP_ID:?}"
+          : "${FIREBASE_API_KEY:?}" "${FIREBASE_PROJECT_ID:?}" "${FIREBASE_APP_ID:?}" "${SUPPORT_EMAIL:?}"
           base64 --decode <<<"${ANDROID_KEYSTORE_BASE64:?}" >"$ANDROID_KEYSTORE"
           ./gradlew bundleRelease
 

@@ -2,7 +2,7 @@ import {AppRegistry, NativeModules} from 'react-native';
 import {App} from '../../App';
 import {name} from '../../app.json';
 import {createPhoneParts, phonePersistence} from '../../lib/Compat/phoneParts';
-import {portsAt} from '../addresses';
+import {portsAt, SUPPORT_EMAIL} from '../addresses';
 import {connectEmulatedFirebase} from '../client/emulatedFirebase';
 import {createLocalParts} from '../client/localParts';
 
@@ -15,6 +15,7 @@ const ports = portsAt(
 const runtime = {
   ...createPhoneParts(),
   ...createLocalParts(ports),
+  supportEmail: SUPPORT_EMAIL,
   firebase: connectEmulatedFirebase(ports, phonePersistence),
 };
 

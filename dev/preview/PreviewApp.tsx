@@ -5,6 +5,7 @@ import {
 } from 'firebase/auth';
 import {App} from '../../App';
 import type {Runtime} from '../../types/runtime';
+import {SUPPORT_EMAIL} from '../addresses';
 import {connectEmulatedFirebase} from '../client/emulatedFirebase';
 import {createLocalParts} from '../client/localParts';
 import {TEST_PASSWORD} from '../logins';
@@ -39,6 +40,7 @@ window.dialtide = {
 const runtime: Runtime = {
   ...createLocalParts(ports),
   firebase,
+  supportEmail: SUPPORT_EMAIL,
   region: {locale, country, currency: REGION_CURRENCIES[country] ?? 'USD'},
   links: {
     system: {os: 'other', version: '0'},

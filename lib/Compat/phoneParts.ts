@@ -16,7 +16,7 @@ export const phonePersistence = getReactNativePersistence(
 /** The real wrappers, as the release entry and the phone's dev entry both hand them in. */
 export function createPhoneParts(
   androidMapsKey?: string,
-): Omit<Runtime, 'firebase'> {
+): Omit<Runtime, 'firebase' | 'supportEmail'> {
   // Android's map crashes without a key, and Apple's needs none.
   const canShowMap = phoneLinks.system.os === 'ios' || Boolean(androidMapsKey);
   return {
