@@ -39,7 +39,7 @@ const onNode = name => ({
 module.exports = {
   testTimeout: 60000,
   projects: [
-    ...['unit', 'rules', 'functions'].map(onNode),
+    ...['unit', 'rules', 'functions', 'release'].map(onNode),
     {
       ...shared('screens'),
       preset: '@react-native/jest-preset',

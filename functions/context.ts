@@ -36,7 +36,7 @@ export interface Callable<Output = unknown> {
 
 export interface Job {
   name: string;
-  /** Cloud Scheduler's syntax, in UTC. */
+  /** Cron syntax, in UTC. */
   schedule: string;
   timeoutSeconds?: number;
   /** Resolves to a summary for the log. */

@@ -1,11 +1,21 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {rmSync} from 'node:fs';
 import {Argument, Command} from 'commander';
 import {emulatorEnvironment} from '../dev/backend/environment';
 import {end, onEnd, supervise} from '../dev/backend/lifetime';
+import {QUERY_LOG} from './support/firestoreUsage';
 import {startTestBackend} from './support/testBackend';
 
-const SUITES = ['unit', 'screens', 'rules', 'functions', 'acceptance'];
+// Release comes last: it checks the queries that the others sent.
+const SUITES = [
+  'unit',
+  'screens',
+  'rules',
+  'functions',
+  'acceptance',
+  'release',
+];
 const WITHOUT_BACKEND = ['unit', 'screens'];
 
 const command = new Command('npm test --')
@@ -42,9 +52,15 @@ supervise(async () => {
   const suites = chosenSuite ? [chosenSuite] : SUITES;
   let hasBackend = command.opts().attach;
   const failed = [];
+  if (!chosenSuite) {
+    rmSync(QUERY_LOG, {force: true});
+  }
   for (const suite of suites) {
     if (!hasBackend && !WITHOUT_BACKEND.includes(suite)) {
-      await startTestBackend({hasPreview: suites.includes('acceptance')});
+      await startTestBackend({
+        hasPreview: suites.includes('acceptance'),
+        hasRelease: suites.includes('release'),
+      });
       hasBackend = true;
     }
     if (!(await runSuite(suite))) {

@@ -8,10 +8,11 @@ import {
 import {dirname, resolve} from 'node:path';
 import {context as createBuild} from 'esbuild';
 import {
+  bundleReleaseFunctions,
   functionsBuildOptions,
   functionsManifest,
 } from '../../scripts/functionsBuild';
-import {HOST, PROJECT_ID} from '../addresses';
+import {HOST, PROJECT_ID, RELEASE_REGION} from '../addresses';
 import {portOffset, ports, runFolder} from './environment';
 import {onEnd} from './lifetime';
 import {startProgram} from './program';
@@ -26,12 +27,35 @@ function writeRunFile(name: string, content: string | object) {
   );
 }
 
-async function buildFunctions(settings: Record<string, string | undefined>) {
-  const lines = Object.entries({
-    ...settings,
-    DIALTIDE_PORT_OFFSET: portOffset,
-  }).map(([name, value]) => `${name}=${JSON.stringify(value)}`);
-  writeRunFile('functions/.env.local', lines.join('\n'));
+type Settings = Record<string, string | number | undefined>;
+
+function asEnvFile(settings: Settings) {
+  return Object.entries(settings)
+    .map(([name, value]) => `${name}=${JSON.stringify(value)}`)
+    .join('\n');
+}
+
+/** The release bundle beside the dev one, in a region of its own, with its settings in the secret. */
+async function buildReleaseFunctions(settings: Settings) {
+  await bundleReleaseFunctions(`${runFolder}/release`);
+  writeRunFile(
+    'release/.env.local',
+    asEnvFile({
+      FUNCTIONS_REGION: RELEASE_REGION,
+      METADATA_SERVER_DETECTION: 'none',
+    }),
+  );
+  writeRunFile(
+    'release/.secret.local',
+    asEnvFile({DIALTIDE_SECRETS: JSON.stringify(settings)}),
+  );
+}
+
+async function buildFunctions(settings: Settings) {
+  writeRunFile(
+    'functions/.env.local',
+    asEnvFile({...settings, DIALTIDE_PORT_OFFSET: portOffset}),
+  );
   writeRunFile('functions/package.json', functionsManifest);
   const build = await createBuild(
     functionsBuildOptions('dev/functions/index.ts', `${runFolder}/functions`),
@@ -57,13 +81,16 @@ function mirrorRules() {
   watch('rules', () => setTimeout(copy, 500));
 }
 
-export async function startEmulators(
-  settings: Record<string, string | undefined>,
-) {
+export async function startEmulators(settings: Settings, hasRelease = false) {
+  const folders = hasRelease ? ['functions', 'release'] : ['functions'];
   const at = (port: number) => ({host: HOST, port});
   writeRunFile('firebase.json', {
     firestore: {rules: 'firestore.rules'},
-    functions: {source: 'functions', runtime: 'nodejs22'},
+    functions: folders.map(source => ({
+      source,
+      codebase: source,
+      runtime: 'nodejs22',
+    })),
     emulators: {
       auth: at(ports.auth),
       firestore: {...at(ports.firestore), websocketPort: ports.firestoreSocket},
@@ -81,7 +108,10 @@ export async function startEmulators(
     motd: {fetched: Date.now()},
   });
   mirrorRules();
-  await buildFunctions(settings);
+  await Promise.all([
+    buildFunctions(settings),
+    hasRelease && buildReleaseFunctions(settings),
+  ]);
 
   await startProgram({
     name: 'emulators',

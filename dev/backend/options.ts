@@ -7,4 +7,6 @@ export interface BackendOptions {
   live?: boolean;
   /** The settings file for a live run. */
   settings?: string;
+  /** Also serve the release functions bundle, for its tests. */
+  hasRelease?: boolean;
 }

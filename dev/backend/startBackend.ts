@@ -17,12 +17,16 @@ import {
   runFolder,
   standInSettings,
 } from './environment';
+import {loadLiveData} from './liveData';
+import {readLiveSettings} from './liveSettings';
 import {createLocalParts} from './localParts';
 import type {BackendOptions} from './options';
 
 /** The emulators and the stand-ins, with sample data loaded. */
 export async function startBackend(options: BackendOptions = {}) {
-  const settings = standInSettings;
+  const settings = options.live
+    ? readLiveSettings(options.settings)
+    : standInSettings;
   const [smtp] = await Promise.all([
     startSmtpStandIn(ports.smtp),
     serve(createFeedsStandIn(options), ports.feeds),
@@ -31,7 +35,7 @@ export async function startBackend(options: BackendOptions = {}) {
     serve(createModelStandIn(), ports.model),
     serve(createMediaStandIn(`${runFolder}/media`), ports.media),
     serve(createPushStandIn(), ports.push),
-    startEmulators(settings),
+    startEmulators(settings, options.hasRelease),
   ]);
 
   Object.assign(process.env, emulatorEnvironment);
@@ -41,5 +45,6 @@ export async function startBackend(options: BackendOptions = {}) {
     createLocalParts(ports),
   );
   await serve(createControls(context, smtp.inbox), ports.control);
-  await loadSamples(context, options);
+  await (options.live ? loadLiveData : loadSamples)(context, options);
+  return context;
 }
