@@ -25,7 +25,9 @@ export const postSchema = z.object({
 });
 
 export const draftSchema = z.object({
-  photo: z.custom<LocalFile>(Boolean, 'wrist/photoNeeded'),
+  photo: z
+    .custom<LocalFile | null>()
+    .refine(file => file !== null, 'wrist/photoNeeded'),
   brandId: z.string().min(1, 'wrist/brandNeeded'),
   model: z
     .string()

@@ -1,8 +1,13 @@
 import type {Runtime} from '../../types/runtime';
-import type {Ports} from '../addresses';
+import {originAt, type Ports} from '../addresses';
+import {createLocalMedia} from '../localParts/localMedia';
+import {createLocalPush} from '../localParts/localPush';
 
 export function createLocalParts(
-  _ports: Ports,
+  ports: Ports,
 ): Pick<Runtime, 'media' | 'push'> {
-  return {};
+  return {
+    media: createLocalMedia(originAt(ports.media)),
+    push: createLocalPush(originAt(ports.push)),
+  };
 }

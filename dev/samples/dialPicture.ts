@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {drawArm, STRAP_SHADE} from './armPicture';
 import {createChance} from './chance';
 
 export const DIAL_PAINTS = {
@@ -109,7 +110,8 @@ export function drawDialPicture(
   height = width,
   look: DialLook = {},
 ): Promise<Buffer> {
-  const {pick, between, next} = createChance(seed);
+  const chance = createChance(seed);
+  const {pick, between, next} = chance;
   const paint = look.dial
     ? DIAL_PAINTS[look.dial]
     : pick(Object.values(DIAL_PAINTS));
@@ -124,16 +126,6 @@ export function drawDialPicture(
     }L0 ${-length}L${breadth} ${
       4 - length
     }V5z" fill="${ink}" stroke="#0005" stroke-width=".4"/>`;
-  const wrist = `<rect x="-200" y="-86" width="400" height="172" fill="${pick([
-    '#e7b896',
-    '#c98f68',
-    '#8d5a3b',
-    '#f0cdb2',
-  ])}"/>
-    <rect x="-200" y="-96" width="116" height="192" rx="8" fill="${pick([
-      ...LEATHERS,
-      '#e9edf2',
-    ])}"/>`;
 
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="-100 -100 200 200">
     <linearGradient id="metal" x2="1" y2="1">${stops(
@@ -146,16 +138,15 @@ export function drawDialPicture(
       '#ffffff38',
       '#00000026',
     ])}</linearGradient>
-    <clipPath id="wrist"><rect x="-200" y="-89" width="400" height="178"/></clipPath>
     <rect x="-400" y="-400" width="800" height="800" fill="url(#ground)"/>
     <g transform="rotate(${between(-24, 24)}) scale(${
-    look.isOnWrist ? 0.92 : between(1.1, 1.35)
+    look.isOnWrist ? between(0.74, 0.9) : between(1.1, 1.35)
   })">
-      ${look.isOnWrist ? wrist : ''}
-      <g ${look.isOnWrist ? 'clip-path="url(#wrist)"' : ''}>${drawBand(
+      ${look.isOnWrist ? drawArm(chance) : ''}
+      <g ${look.isOnWrist ? 'clip-path="url(#strap)"' : ''}>${drawBand(
     look.hasBracelet ?? next() < 0.5,
     pick(LEATHERS),
-  )}</g>
+  )}${look.isOnWrist ? STRAP_SHADE : ''}</g>
       <circle cx="3" cy="5" r="59" fill="#0003"/>
       <path d="M-42-38l10-31h7V69h-7l-10-31zM42-38l-10-31h-7V69h7l10-31z" fill="url(#metal)" stroke="#0004" stroke-width=".5"/>
       <rect x="55" y="-6" width="10" height="12" rx="2" fill="url(#metal)" stroke="#0005" stroke-width=".5"/>
