@@ -1,7 +1,9 @@
+import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {Image, StyleSheet, View} from 'react-native';
 import {makeStyles} from '../../styles/theme';
 import {radius} from '../../styles/tokens';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
 
 interface AvatarProps {
   handle: string;
@@ -11,10 +13,16 @@ interface AvatarProps {
 
 export const Avatar = ({handle, url, size = 36}: AvatarProps) => (
   <View aria-hidden style={[useStyles().disc, {width: size, height: size}]}>
-    <AppText variant={size > 48 ? 'display' : 'headline'} color="onChip">
-      {handle.charAt(0).toUpperCase()}
-    </AppText>
-    {url ? <Image source={{uri: url}} style={StyleSheet.absoluteFill} /> : null}
+    {handle ? (
+      <AppText variant={size > 48 ? 'display' : 'headline'} color="onChip">
+        {handle.charAt(0).toUpperCase()}
+      </AppText>
+    ) : (
+      <Icon icon={faUser} color="onChip" size={size / 3} />
+    )}
+    {url ? (
+      <Image key={url} source={{uri: url}} style={StyleSheet.absoluteFill} />
+    ) : null}
   </View>
 );
 

@@ -2,6 +2,9 @@ import type {PickedPhoto, Square} from '../../types/photos';
 
 type Size = Pick<PickedPhoto, 'width' | 'height'>;
 
+/** A move in the photo's pixels, and a factor to zoom by. */
+export type CropChange = Partial<Record<'dx' | 'dy' | 'zoom', number>>;
+
 const MOST_ZOOM = 4;
 
 const within = (value: number, least: number, most: number) =>
@@ -21,7 +24,7 @@ export function centredSquare(photo: Size): Square {
 export function adjustSquare(
   photo: Size,
   square: Square,
-  {dx = 0, dy = 0, zoom = 1},
+  {dx = 0, dy = 0, zoom = 1}: CropChange,
 ): Square {
   const {least, most} = sideLimits(photo);
   const side = within(square.side / zoom, least, most);

@@ -6,16 +6,13 @@ import {
   serverTimestamp,
   setDoc,
 } from 'firebase/firestore/lite';
-import {z} from 'zod/v3';
-import {awaitFirestore, readDocs} from '../Apis/firestore';
+import {awaitFirestore} from '../Apis/firestore';
 import {useMemberWrite} from './memberWriteService';
 import {keptOffline} from './offlineCopyService';
 import {useProfileReader, type NamedMember} from './publicProfilesService';
 import {memberKey} from './queryService';
 import {useFirebase} from './runtimeService';
 import {useMember} from './sessionService';
-
-const blockSchema = z.object({id: z.string()}).transform(block => block.id);
 
 const blocksKey = (uid?: string) => memberKey(uid, 'blocks');
 
@@ -26,10 +23,7 @@ export function useBlockedMembers() {
   return useQuery({
     queryKey: blocksKey(uid),
     queryFn: uid
-      ? () =>
-          readDocs(collection(db, `members/${uid}/blocks`), blockSchema).then(
-            readMembers,
-          )
+      ? () => readMembers(collection(db, `members/${uid}/blocks`))
       : skipToken,
     ...keptOffline,
   });

@@ -1,20 +1,24 @@
 import {
   useInfiniteQuery,
+  useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {useCallback} from 'react';
 import type {Post, PostCursor, PostFilter, PostPage} from '../../types/post';
 import {readPost, readPostPage, type PostReader} from '../Apis/posts';
 import {useBlockedMembers} from './blocksService';
 import {useCatalogue} from './catalogueService';
+import {refuseWhenOffline} from './connectionService';
 import {keptOffline, keptWhileRecent} from './offlineCopyService';
 import {useProfileReader} from './publicProfilesService';
 import {memberKey} from './queryService';
 import {useFirebase, useRuntime} from './runtimeService';
 import {useMember} from './sessionService';
+import {showFailure} from './toastService';
 
 type PostPages = InfiniteData<PostPage, PostCursor | null>;
 
@@ -51,18 +55,30 @@ export function usePostReader(): PostReader {
 function usePostList<Shown>(filter: PostFilter, show: (post: Post) => Shown) {
   const reader = usePostReader();
   const blocked = useBlockedMembers().data;
+  const isBlocked = useCallback(
+    (post: Post) => blocked?.some(({uid}) => uid === post.userId),
+    [blocked],
+  );
   return useInfiniteQuery({
     queryKey: postsKey(reader.uid, 'list', filter),
-    queryFn: ({pageParam}) => readPostPage(reader, filter, pageParam),
+    async queryFn({pageParam}) {
+      let page = await readPostPage(reader, filter, pageParam);
+      // A page that adds no row would never bring the list to its end again.
+      while (page.next && page.posts.every(isBlocked)) {
+        const {posts, next} = await readPostPage(reader, filter, page.next);
+        page = {posts: [...page.posts, ...posts], next};
+      }
+      return page;
+    },
     initialPageParam: null as PostCursor | null,
     getNextPageParam: page => page.next,
     select: useCallback(
       ({pages}: PostPages) =>
         pages
           .flatMap(page => page.posts)
-          .filter(post => !blocked?.some(({uid}) => uid === post.userId))
+          .filter(post => !isBlocked(post))
           .map(show),
-      [blocked, show],
+      [isBlocked, show],
     ),
     // A guest who signs in to like a post keeps their place.
     placeholderData: (previous, previousQuery) =>
@@ -72,6 +88,16 @@ function usePostList<Shown>(filter: PostFilter, show: (post: Post) => Shown) {
   });
 }
 
+/** A list reports its end only once, so a refresh in progress is waited for and not skipped. */
+export async function loadMorePosts(query: UseInfiniteQueryResult) {
+  if (query.isRefetching) {
+    await query.refetch({cancelRefetch: false});
+  }
+  if (query.hasNextPage) {
+    await query.fetchNextPage({cancelRefetch: false});
+  }
+}
+
 const asItIs = (post: Post) => post;
 
 export function usePostFeed(filter: PostFilter) {
@@ -79,13 +105,21 @@ export function usePostFeed(filter: PostFilter) {
   const uid = useMember()?.uid;
   const query = usePostList(filter, asItIs);
   // A plain refetch would read every page that was scrolled through.
-  function refresh() {
-    queryClient.setQueryData<PostPages>(
-      postsKey(uid, 'list', filter),
-      cached => cached && {pages: cached.pages.slice(0, 1), pageParams: [null]},
-    );
-    return query.refetch({throwOnError: true});
-  }
+  const refresh = useMutation({
+    async mutationFn() {
+      refuseWhenOffline();
+      queryClient.setQueryData<PostPages>(
+        postsKey(uid, 'list', filter),
+        cached =>
+          cached && {pages: cached.pages.slice(0, 1), pageParams: [null]},
+      );
+      const {error} = await query.refetch();
+      if (error) {
+        throw error;
+      }
+    },
+    onError: showFailure,
+  });
   return {query, refresh};
 }
 

@@ -1,9 +1,13 @@
 import {useQueryClient} from '@tanstack/react-query';
+import type {Query} from 'firebase/firestore/lite';
+import {z} from 'zod/v3';
 import {profileSchema, type Profile} from '../../types/account';
-import {readDoc} from '../Apis/firestore';
+import {readDoc, readDocs} from '../Apis/firestore';
 import {useFirebase, useRuntime} from './runtimeService';
 
 export type NamedMember = Profile & {uid: string};
+
+const documentIdSchema = z.object({id: z.string()}).transform(({id}) => id);
 
 export const publicProfileKey = (uid: string) => ['publicProfile', uid];
 
@@ -16,7 +20,8 @@ export function useProfileReader() {
       queryKey: publicProfileKey(uid),
       queryFn: () => readDoc(db, `profiles/${uid}`, profileSchema),
     });
-  async function readMembers(uids: string[]): Promise<NamedMember[]> {
+  async function readMembers(keyedByUid: Query): Promise<NamedMember[]> {
+    const uids = await readDocs(keyedByUid, documentIdSchema);
     const profiles = await Promise.all(uids.map(readProfile));
     return uids.flatMap((uid, index) =>
       profiles[index] ? {uid, ...profiles[index]} : [],

@@ -16,11 +16,14 @@ import {
   type Member,
 } from '../../types/account';
 import {Failure, type FailureReason} from '../../types/failure';
+import type {LocalFile} from '../../types/media';
 import {call} from '../Apis/callables';
 import {withDeadline} from '../Helpers/deadlineHelper';
 import {SECOND} from '../Helpers/timeHelper';
+import {useSaveAvatar} from './ownProfileService';
 import {useFirebase} from './runtimeService';
 import {memberQuery} from './sessionService';
+import {showFailure} from './toastService';
 
 export interface CodeRequest {
   email: string;
@@ -156,12 +159,23 @@ export function useSetPassword(user: User, onStep: OnStep) {
   });
 }
 
-export function useCreateProfile(user: User, onStep: OnStep) {
+export function useCreateProfile(
+  user: User,
+  avatar: LocalFile | null,
+  onStep: OnStep,
+) {
   const {functions} = useFirebase();
+  const saveAvatar = useSaveAvatar();
   const stepAfterSignIn = useStepAfterSignIn();
   return useMutation({
     async mutationFn(profile: z.input<typeof createProfileCall.input>) {
       await call(functions, createProfileCall, profile);
+      if (avatar) {
+        // The profile exists by now, so an optional photo must not hold up the sign-in.
+        await saveAvatar(user.uid, avatar).catch(() =>
+          showFailure(new Failure('profile/avatarSkipped')),
+        );
+      }
       return stepAfterSignIn(user);
     },
     onSuccess: step => onStep(step),

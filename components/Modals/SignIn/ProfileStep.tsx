@@ -1,19 +1,25 @@
 import {standardSchemaResolver} from '@hookform/resolvers/standard-schema';
 import {useNavigation} from '@react-navigation/native';
 import type {User} from 'firebase/auth';
+import {useState} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useRuntime} from '../../../lib/Services/runtimeService';
 import {useCurrency} from '../../../lib/Services/settingsService';
 import {
   useCreateProfile,
   type OnStep,
 } from '../../../lib/Services/signInService';
+import {space} from '../../../styles/tokens';
 import {createProfileCall} from '../../../types/account';
+import type {LocalFile} from '../../../types/media';
+import {AppText} from '../../Common/AppText';
 import {Button} from '../../Common/Button';
 import {CheckRow} from '../../Common/CheckRow';
 import {FailureText} from '../../Common/FailureText';
 import {FormField} from '../../Common/FormField';
+import {AvatarPicker} from '../Photo/AvatarPicker';
 import {StepHeading} from './StepHeading';
 
 interface ProfileStepProps {
@@ -22,10 +28,12 @@ interface ProfileStepProps {
 }
 
 export const ProfileStep = ({user, onStep}: ProfileStepProps) => {
-  const {t} = useTranslation('account');
+  const {t} = useTranslation(['account', 'profile']);
   const navigation = useNavigation();
-  const createProfile = useCreateProfile(user, onStep);
-  const {control, handleSubmit} = useForm({
+  const {media} = useRuntime();
+  const [avatar, setAvatar] = useState<LocalFile | null>(null);
+  const createProfile = useCreateProfile(user, avatar, onStep);
+  const {control, handleSubmit, watch} = useForm({
     resolver: standardSchemaResolver(createProfileCall.input),
     defaultValues: {handle: '', acceptsTerms: false, currency: useCurrency()},
   });
@@ -33,6 +41,18 @@ export const ProfileStep = ({user, onStep}: ProfileStepProps) => {
   return (
     <>
       <StepHeading title={t('setupTitle')} hint={t('setupHint')} />
+      {media && (
+        <View style={styles.avatar}>
+          <AvatarPicker
+            handle={watch('handle')}
+            url={avatar?.uri}
+            onChange={setAvatar}
+          />
+          <AppText variant="caption" color="muted">
+            {t('profile:optionalAvatar')}
+          </AppText>
+        </View>
+      )}
       <FormField
         control={control}
         name="handle"
@@ -69,3 +89,7 @@ export const ProfileStep = ({user, onStep}: ProfileStepProps) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  avatar: {alignItems: 'center', gap: space.sm},
+});

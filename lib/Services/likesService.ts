@@ -1,0 +1,51 @@
+import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {setLikeCall, type LikeTap} from '../../types/post';
+import {call} from '../Apis/callables';
+import {toggled, withTap, type LikeState} from '../Helpers/likeHelper';
+import {MINUTE} from '../Helpers/timeHelper';
+import {useMemberWrite} from './memberWriteService';
+import {keptOffline} from './offlineCopyService';
+import {memberKey} from './queryService';
+import {useFirebase} from './runtimeService';
+import {useMember} from './sessionService';
+
+const NO_TAPS: LikeTap[] = [];
+
+const tapsKey = (uid?: string) => memberKey(uid, 'likeTaps');
+
+/** A post is cached in several lists, so taps are kept once, beside them, and laid over each. */
+export function useLikes() {
+  const {functions} = useFirebase();
+  const queryClient = useQueryClient();
+  const {data: taps = NO_TAPS} = useQuery({
+    queryKey: tapsKey(useMember()?.uid),
+    queryFn: skipToken,
+    initialData: NO_TAPS,
+    ...keptOffline,
+  });
+
+  const saveTap = useMemberWrite<LikeTap, LikeTap[]>({
+    subject: 'likes',
+    async write({postId, isLiked, holdsUntil}, {uid}) {
+      await call(functions, setLikeCall, {postId, isLiked});
+      // Whatever is read from now on includes this tap.
+      queryClient.setQueryData<LikeTap[]>(tapsKey(uid), shown =>
+        shown?.map(tap =>
+          tap.postId === postId && tap.holdsUntil === holdsUntil
+            ? {...tap, holdsUntil: Date.now()}
+            : tap,
+        ),
+      );
+    },
+    queryKey: ({uid}) => tapsKey(uid),
+    apply: withTap,
+  });
+
+  const toggleLike = useCallback(
+    (postId: string, shown: LikeState) =>
+      saveTap({postId, ...toggled(shown), holdsUntil: Date.now() + MINUTE}),
+    [saveTap],
+  );
+  return {taps, toggleLike};
+}
