@@ -1,10 +1,20 @@
 import {catalogueSchema} from '../types/catalogue';
 import german from './brands/german.json';
+import independent from './brands/independent.json';
 import japanese from './brands/japanese.json';
+import microbrand from './brands/microbrand.json';
+import other from './brands/other.json';
 import swissMajor from './brands/swissMajor.json';
 import references from './references.json';
 
-const brandsByCategory = {swissMajor, german, japanese};
+const brandsByCategory = {
+  swissMajor,
+  german,
+  japanese,
+  independent,
+  microbrand,
+  other,
+};
 
 export const catalogue = catalogueSchema.parse({
   brands: Object.entries(brandsByCategory)
