@@ -6,7 +6,7 @@ type Language = 'en' | 'de' | 'fr' | 'it' | 'es' | 'nl' | 'ja';
  * The phrases that say one thing, separated by commas. A leading hyphen marks
  * a word that may also end a compound: `-glied` covers "Bandglied".
  */
-export type Wording = Partial<Record<Language, string>>;
+type Wording = Partial<Record<Language, string>>;
 export type Wordings = Record<string, Wording>;
 type Vocabulary = Record<string, Wordings>;
 
@@ -30,12 +30,13 @@ const JAPANESE_LETTER = /[\u3041-\u30fa\u30fc\u4e00-\u9fff]/;
 export const foldTitle = (title: string) =>
   /[^ -~]/.test(title) ? foldText(title) : title.toLowerCase();
 
+export const phrasesOf = (wording: Wording) =>
+  Object.values(wording).flatMap(phrases => foldText(phrases).split(/,\s+/));
+
 export function listTerms<Words extends Vocabulary>(vocabulary: Words) {
   return Object.entries(vocabulary).flatMap(([kind, wordings]) =>
     Object.entries(wordings).flatMap(([value, wording]) =>
-      Object.values(wording)
-        .flatMap(phrases => foldText(phrases).split(/,\s+/))
-        .map(text => ({kind, value, text} as TermOf<Words>)),
+      phrasesOf(wording).map(text => ({kind, value, text} as TermOf<Words>)),
     ),
   );
 }

@@ -3,17 +3,20 @@ import {foldTitle} from './lexiconHelper';
 import {
   findNear,
   isComponent,
+  isLook,
   isPiece,
   readTerms,
   termAt,
   type Term,
 } from './listingTermsHelper';
 
-type TermOfKind<Kind> = Extract<Term, {kind: Kind}>;
+type ValueOf<Kind> = Extract<Term, {kind: Kind}>['value'];
 
-const YEAR = /^(?:bj|\d\d?\.(?:\d\d?\.)?)?((?:19\d|20[0-3])\d)$/;
+const YEAR = /^(?:bj|\d\d?\.(?:\d\d?\.)?)?((?:19[2-9]|20[0-3])\d)$/;
 const LAST_REVIVED_YEAR = 1979;
-const SERVICING = /^(?:servic|revision)/;
+
+const isService = (term?: Term) =>
+  term?.value === 'serviced' || term?.text === 'service';
 
 /** The different things of one kind that a title says. */
 function valuesOf<Kind extends Term['kind']>(
@@ -21,13 +24,10 @@ function valuesOf<Kind extends Term['kind']>(
   kind: Kind,
   counts: (at: number) => boolean = () => true,
 ) {
-  return new Set<TermOfKind<Kind>['value']>(
+  return new Set(
     terms
-      .filter(
-        (term, at): term is TermOfKind<Kind> =>
-          term.kind === kind && counts(at),
-      )
-      .map(term => term.value),
+      .filter((term, at) => term.kind === kind && counts(at))
+      .map(term => term.value as ValueOf<Kind>),
   );
 }
 
@@ -37,24 +37,22 @@ function sole<Value>(values: Set<Value>): Value | null {
   return values.size === 1 ? first : null;
 }
 
-/** The component that a colour or material describes: "blue Roman dial", "cadran bleu". */
-function describedAt(terms: Term[], at: number, reach: number) {
-  const next = findNear(
+const nextListed = (terms: Term[], at: number, reach: number) =>
+  findNear(
     terms,
     at,
     reach,
-    term => term.value !== 'word' && term.value !== 'partsTrade',
+    ({value}) => value !== 'word' && value !== 'partsTrade',
   );
-  if (next?.kind === 'strapType') {
-    return 'strap';
-  }
+
+/** The component that a colour or material describes: "blue Roman dial", "cadran bleu". */
+function describedAt(terms: Term[], at: number, reach: number) {
+  const next = nextListed(terms, at, reach);
   if (isComponent(next)) {
     return next?.value;
   }
   const before = termAt(terms, at - 1);
-  const isTaken = ['colour', 'material', 'strapType'].includes(
-    termAt(terms, at - 2)?.kind ?? '',
-  );
+  const isTaken = isLook(termAt(terms, at - 2));
   return isComponent(before) && !isTaken ? before?.value : undefined;
 }
 
@@ -65,9 +63,7 @@ function readCondition(terms: Term[]) {
     'condition',
     at =>
       terms[at]?.value !== 'new' ||
-      !(
-        isComponent(terms[at + 1]) || SERVICING.test(terms[at + 1]?.text ?? '')
-      ),
+      !(isComponent(terms[at + 1]) || isService(terms[at + 1])),
   );
   return (
     (['parts', 'unworn', 'preOwned', 'new'] as const).find(condition =>
@@ -77,17 +73,20 @@ function readCondition(terms: Term[]) {
 }
 
 function readBracelet(terms: Term[]) {
+  // Rolex makes a Jubilee dial as well as a Jubilee bracelet.
   const types = valuesOf(
     terms,
     'strapType',
-    at => terms[at + 1]?.value !== 'dial',
+    at => nextListed(terms, at, 2)?.value !== 'dial',
   );
-  if (
-    valuesOf(terms, 'material', at => terms[at + 1]?.value === 'strap').size
-  ) {
-    types.add('metal');
-  }
-  return sole(types);
+  const materials = valuesOf(
+    terms,
+    'material',
+    at => describedAt(terms, at, 1) === 'strap',
+  );
+  materials.delete('ceramic');
+  materials.delete('carbon');
+  return sole(materials.size > 0 ? types.add('metal') : types);
 }
 
 function readCaseMaterial(terms: Term[]) {
@@ -96,22 +95,29 @@ function readCaseMaterial(terms: Term[]) {
     'material',
     at => describedAt(terms, at, 1) === 'case',
   );
-  const said = ofCase.size
-    ? ofCase
-    : valuesOf(terms, 'material', at => !isComponent(terms[at + 1]));
-  if (!ofCase.size) {
-    // On its own, "ceramic" nearly always means the bezel.
-    said.delete('ceramic');
-  }
+  const said = valuesOf(
+    terms,
+    'material',
+    at =>
+      terms[at + 1]?.value === 'case' ||
+      !(
+        isComponent(terms[at + 1]) ||
+        nextListed(terms, at, 2)?.value === 'bezel'
+      ),
+  );
   if (said.has('plated')) {
     return null;
   }
-  const hasColouredGold =
-    said.has('gold') || said.has('yellowGold') || said.has('roseGold');
-  if (said.has('twoTone') || (said.has('steel') && hasColouredGold)) {
+  // On its own, "ceramic" nearly always means the bezel.
+  if (!ofCase.has('ceramic')) {
+    said.delete('ceramic');
+  }
+  const hasGold =
+    said.delete('gold') || said.has('yellowGold') || said.has('roseGold');
+  if (said.has('twoTone') || (said.has('steel') && hasGold)) {
     return 'twoTone';
   }
-  const material = sole(said);
+  const material = sole(said) ?? sole(ofCase);
   return material === 'gold' || material === 'plated' ? null : material;
 }
 
@@ -142,9 +148,11 @@ function readYear(terms: Term[]) {
     const before = termAt(terms, at - 1)?.value;
     const cue = findNear(terms, at, -3, ({text}) => !/^\d\d?$/.test(text));
     const isDecade = year % 10 === 0 && terms[at + 1]?.text === 's';
-    const isOtherNumber = before === 'ofNumbering' || before === 'calibre';
-    const isOtherDate =
-      cue?.value === 'ofEvent' || SERVICING.test(cue?.text ?? '');
+    const isOtherNumber =
+      before === 'ofNumbering' ||
+      before === 'calibre' ||
+      terms[at + 1]?.value === 'ofCount';
+    const isOtherDate = cue?.value === 'ofEvent' || isService(cue);
     if (!isDecade && !isOtherNumber && !isOtherDate) {
       years.add(year);
     }

@@ -1,21 +1,35 @@
-import {convert} from '../../lib/Helpers/moneyHelper';
 import {wordsOf} from '../../lib/Helpers/textHelper';
 import type {Brand, Catalogue, Reference} from '../../types/catalogue';
 import type {MismatchReason} from '../../types/listingAttributes';
 import type {Money} from '../../types/money';
 import {foldTitle} from './lexiconHelper';
+import {createPriceGauge} from './priceLevelHelper';
 import {coreOf, createReferenceFinder} from './referenceNumberHelper';
-import {judgeOffer, type PriceLevel} from './wholeWatchHelper';
+import {judgeOffer} from './wholeWatchHelper';
 
 type KnownReference = Reference & {core: string};
 
-/** Good for an order of magnitude only. No figure is ever converted with these. */
-const ROUGHLY_PER_USD = {EUR: 1, GBP: 1, CHF: 1, CAD: 1.5, AUD: 1.5, JPY: 150};
-const PART_SHARE_OF_WATCH = 1 / 3;
+const LONGEST_BRAND_NAME = 3;
+const COPIED_CATEGORIES = ['swissMajor', 'german', 'japanese'];
 
 const namesOf = (brand: Brand) => [brand.name, ...brand.aliases];
 const squeeze = (name: string) => wordsOf(name).join('');
 const digitsOf = (core: string) => core.replace(/(?<=^\d{4,})[a-z]+$/, '');
+
+// A night builds a matcher for every reference, and they should share one index.
+const brandIndexes = new WeakMap<Brand[], Map<string, Brand>>();
+
+function findBrand(name: string, brands: Brand[]) {
+  const index =
+    brandIndexes.get(brands) ??
+    new Map(
+      brands.flatMap(brand =>
+        [brand.id, ...namesOf(brand)].map(known => [squeeze(known), brand]),
+      ),
+    );
+  brandIndexes.set(brands, index);
+  return index.get(squeeze(name));
+}
 
 /** A pattern for any of some names, however their words are joined. */
 function anyOf(names: string[]) {
@@ -26,20 +40,22 @@ function anyOf(names: string[]) {
 }
 
 /** Numbers repeat between makers, and homages quote the watch that they copy. */
-function createOtherMakerTest(brandId: string, asked: string, brands: Brand[]) {
-  const others = brands.filter(({id}) => id !== brandId).flatMap(namesOf);
-  const ours = brands.filter(({id}) => id === brandId).flatMap(namesOf);
+function createOtherMakerTest(ours: Brand, brands: Brand[]) {
   const opensWithOurs = new RegExp(
-    `^(?:\\S+ +){0,4}\\S*?${anyOf([asked, ...ours])}`,
+    `^(?:\\S+ +){0,4}\\S*?${anyOf(namesOf(ours))}`,
   );
-  let opensWithOther: RegExp | undefined;
-  return (text: string) =>
-    ours.length > 0 &&
-    !opensWithOurs.test(text) &&
-    (opensWithOther ??= new RegExp(`^(?:new )?${anyOf(others)}`)).test(text);
+  return (text: string) => {
+    if (opensWithOurs.test(text)) {
+      return false;
+    }
+    const words = text.replace(/^new /, '').split(' ', LONGEST_BRAND_NAME);
+    return words.some((_, last) =>
+      findBrand(words.slice(0, last + 1).join(''), brands),
+    );
+  };
 }
 
-function createReferenceTest(
+function createReferenceLocator(
   core: string,
   brandId: string,
   known: KnownReference[],
@@ -61,36 +77,25 @@ function createReferenceTest(
 
   // A nickname can stand for the letters: "16610 Kermit" is a 16610LV.
   function find(text: string) {
-    const at = findOurs(text);
-    if (at >= 0) {
-      return !hasLetters && siblingNickname.test(text) ? -1 : at;
+    const found = findOurs(text);
+    if (found) {
+      return !hasLetters && siblingNickname.test(text) ? null : found;
     }
     return hasLetters && ourNickname.test(text) && !siblingNickname.test(text)
       ? findDigits(text)
-      : -1;
+      : null;
   }
 
   // Sellers name their own watch first, and others after it to be found by more searches.
   return (text: string) => {
-    const at = find(text);
-    return at >= 0 && findOther(text.slice(0, at)) < 0;
+    const found = find(text);
+    return found && !findOther(text.slice(0, found.start)) ? found : null;
   };
-}
-
-function levelOf(price: Money | undefined, leastUsd: number): PriceLevel {
-  const usd = price && convert(price, 'USD', ROUGHLY_PER_USD)?.amount;
-  if (!usd || !Number.isFinite(leastUsd)) {
-    return 'unclear';
-  }
-  if (usd < leastUsd * PART_SHARE_OF_WATCH) {
-    return 'ofPart';
-  }
-  return usd < leastUsd ? 'unclear' : 'ofWatch';
 }
 
 /** Null when the title offers a whole watch. */
 export function notAWatchReason(title: string): MismatchReason | null {
-  return judgeOffer(foldTitle(title), 'unclear');
+  return judgeOffer(foldTitle(title));
 }
 
 /**
@@ -101,13 +106,8 @@ export function createListingMatcher(
   {brand, refNumber}: {brand: string; refNumber: string},
   {brands, references}: Catalogue,
 ) {
-  const asked = squeeze(brand);
-  const brandId =
-    brands.find(candidate =>
-      [candidate.id, ...namesOf(candidate)].some(
-        name => squeeze(name) === asked,
-      ),
-    )?.id ?? wordsOf(brand).join('-');
+  const maker = findBrand(brand, brands);
+  const brandId = maker?.id ?? wordsOf(brand).join('-');
   const core = coreOf(refNumber, brandId);
   const known = references
     .filter(reference => reference.brandId === brandId)
@@ -115,20 +115,29 @@ export function createListingMatcher(
       ...reference,
       core: coreOf(reference.refNumber, brandId),
     }));
-  const leastUsd =
-    known.find(reference => reference.core === core)?.priceBandUsd.low ??
-    Math.min(...known.map(({priceBandUsd}) => priceBandUsd.low));
-  const namesReference = createReferenceTest(core, brandId, known);
-  const namesOtherMaker = createOtherMakerTest(brandId, brand, brands);
+  const levelOf = createPriceGauge(
+    brandId,
+    known,
+    known.find(reference => reference.core === core),
+  );
+  const isCopiedBrand = COPIED_CATEGORIES.includes(maker?.category ?? '');
+  const locate = createReferenceLocator(core, brandId, known);
+  const namesOtherMaker = maker && createOtherMakerTest(maker, brands);
 
   return (listing: {title: string; price?: Money}): MismatchReason | null => {
     const text = foldTitle(listing.title);
-    if (!namesReference(text)) {
+    const found = locate(text);
+    if (!found) {
       return 'otherReference';
     }
+    // As one word, a long reference cannot pass for several, or for a part number.
+    const joined =
+      text.slice(0, found.start) +
+      text.slice(found.start, found.end).replace(/\W/g, '') +
+      text.slice(found.end);
     return (
-      judgeOffer(text, levelOf(listing.price, leastUsd)) ??
-      (namesOtherMaker(text) ? 'otherReference' : null)
+      judgeOffer(joined, {price: levelOf(listing.price), isCopiedBrand}) ??
+      (namesOtherMaker?.(text) ? 'otherReference' : null)
     );
   };
 }

@@ -1,12 +1,8 @@
 import {createLexicon, type TermOf} from './lexiconHelper';
-import {
-  CONDITION_WORDS,
-  MOVEMENT_TYPES,
-  OTHER_YEARS,
-  SETS,
-} from './ListingWords/facts';
+import {CONDITION_WORDS, MOVEMENT_TYPES, SETS} from './ListingWords/facts';
 import {GRAMMAR, IDIOMS} from './ListingWords/grammar';
 import {COLOURS, MATERIALS, STRAP_TYPES} from './ListingWords/looks';
+import {OTHER_YEARS} from './ListingWords/numbers';
 import {HINTS, VERDICTS} from './ListingWords/offers';
 import {DETAILS, EXTRAS, FEATURES, GOODS} from './ListingWords/pieces';
 
@@ -37,6 +33,17 @@ export function readTerms(foldedTitle: string): Term[] {
   lexicon ??= createLexicon(LISTING_VOCABULARY);
   return lexicon(foldedTitle);
 }
+
+export const has = (terms: Term[], value: Term['value']) =>
+  terms.some(term => term.value === value);
+
+export const isLook = (term?: Term) =>
+  term?.kind === 'colour' ||
+  term?.kind === 'material' ||
+  term?.kind === 'strapType';
+
+export const isStrap = (term?: Term) =>
+  term?.value === 'strap' || term?.kind === 'strapType';
 
 export const isComponent = (term?: Term) =>
   term?.kind === 'feature' || term?.kind === 'detail';

@@ -1,4 +1,6 @@
 import {foldText} from '../../lib/Helpers/textHelper';
+import {phrasesOf, type Wordings} from './lexiconHelper';
+import {AFTER_OTHER_NUMBER, BEFORE_OTHER_NUMBER} from './ListingWords/numbers';
 
 /** How a brand's references are written, as parts of regular expressions. */
 interface Numbering {
@@ -26,7 +28,7 @@ const NUMBERINGS: Record<string, Numbering> = {
   rolex: {
     prefix: 'm',
     // Bezel codes became part of the reference with the sixth digit.
-    suffix: `-\\d{4}|t|n?[agr]|(?<=(?<!\\d)\\d{5})t? ?(?:${ROLEX_BEZELS})`,
+    suffix: `-\\d{4}|(?<=\\d)(?:[tnb]|n?[agr])|(?<=(?<!\\d)\\d{5})t? ?(?:${ROLEX_BEZELS})`,
     variant: `t? ?lv|gv|[rt]br|rbow|sa(?:ru|br|nr|ts|co)|(?<=\\d{6}\\W*)(?:${ROLEX_BEZELS})`,
   },
   seiko: {suffix: '[jkp][\\dc]?'},
@@ -37,15 +39,18 @@ const GAP = '[ ./_–‐−-]{0,3}';
 /** From this length a number is safe to recognise however it is punctuated. */
 const LONG_NUMBER = 6;
 
+// A whole word may be run together with the number, as a code may not.
 const START = '(?<![a-z\\d]|\\d\\.)(?:r[ei]f|[a-z]{5,})?';
-const END = '(?![a-z\\d]|(?<=\\d)\\.\\d)';
-const OTHER_NUMBER_BEFORE =
-  /(?:[$€£¥]|\b(?:[ck]al(?:ib(?:er|re|ro)?)?|eta|year|anno|bj|limited to))[ .:]*$/;
-const OTHER_NUMBER_AFTER =
-  /^ ?(?:[€円本年](?! ?\d)|(?:euro?|usd|chf|ft|feet|meters?|pcs|pieces)\b(?! ?\d))/;
-const COMPARISON_BEFORE =
-  /\b(?:not|nicht|keine?|like|wie|vs|than|replaces|successor|nachfolger)(?: (?:an?|the|to|of|der|von))?[ .]+$/;
-const COMPARISON_AFTER = /^[ -]?(?:(?:style|stil|look|type)\b|風(?!防)|タイフ)/;
+const END = '(?=[a-z]{5}|(?![a-z\\d]|(?<=\\d)\\.\\d))';
+
+const anyPhrase = (wordings: Wordings) =>
+  Object.values(wordings).flatMap(phrasesOf).join('|');
+const OTHER_NUMBER_BEFORE = new RegExp(
+  `(?:[$€£¥]|\\b(?:${anyPhrase(BEFORE_OTHER_NUMBER)})[ .:]+)$`,
+);
+const OTHER_NUMBER_AFTER = new RegExp(
+  `^(?:€|[ -]?(?:${anyPhrase(AFTER_OTHER_NUMBER)}))(?![a-z\\d])`,
+);
 
 /** The number without the parts that sellers may leave off. */
 export function coreOf(refNumber: string, brandId: string): string {
@@ -69,7 +74,7 @@ function spell(core: string) {
 
 /**
  * Returns a function that gives where a folded title first names one of a
- * brand's references as the thing on offer, or -1.
+ * brand's references as the thing on offer.
  */
 export function createReferenceFinder(cores: string[], brandId: string) {
   const {prefix = '', suffix = '', variant} = NUMBERINGS[brandId] ?? {};
@@ -79,20 +84,18 @@ export function createReferenceFinder(cores: string[], brandId: string) {
     `${START}(?:${prefix})?(?:${spellings})${noVariant}(?:${suffix})?${END}`,
     'g',
   );
-  return (text: string): number => {
+  return (text: string): {start: number; end: number} | null => {
     pattern.lastIndex = 0;
     for (let found; (found = pattern.exec(text)); ) {
       const before = text.slice(0, found.index);
       const after = text.slice(pattern.lastIndex);
       if (
         !OTHER_NUMBER_BEFORE.test(before) &&
-        !COMPARISON_BEFORE.test(before) &&
-        !OTHER_NUMBER_AFTER.test(after) &&
-        !COMPARISON_AFTER.test(after)
+        !OTHER_NUMBER_AFTER.test(after)
       ) {
-        return found.index;
+        return {start: found.index, end: pattern.lastIndex};
       }
     }
-    return -1;
+    return null;
   };
 }

@@ -90,28 +90,3 @@ export const SETS = {
     ja: '本体のみ, 時計のみ, 付属品なし, 付属品無し',
   },
 } satisfies Wordings;
-
-/** Words that show a year to be something other than when the watch was made. */
-export const OTHER_YEARS = {
-  ofEvent: {
-    en: 'until, till, thru, through, valid, expires, since, rsc, overhauled',
-    de: 'bis, seit',
-    fr: 'jusqu en',
-    it: 'fino al, fino a',
-    es: 'hasta',
-  },
-  ofNumbering: {
-    en: 'ref, reference, model no, limited to, one of',
-    de: 'referenz, nr',
-    it: 'rif, referenza',
-  },
-  // Lines that are named after the year of the design which they revive.
-  ofDesign: {
-    en: `reissue, re issue, re edition, remake, recreation, re creation,
-      reinterpretation, tribute, heritage, revival, historiques, luminor,
-      radiomir, submersible, prospex, presage, chronomaster, grande reverso,
-      cellini prince, perpetual 1908, geophysic`,
-    de: 'neuauflage',
-    ja: '復刻, ルミノール, ラジオミール, サブマーシブル, プロスペックス, ヒストリーク, クロノマスター',
-  },
-} satisfies Wordings;

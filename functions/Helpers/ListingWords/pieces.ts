@@ -32,6 +32,13 @@ export const FEATURES = {
     it: 'cassa',
     ja: 'ケース',
   },
+  sapphire: {
+    en: 'sapphire crystal, sapphire glass',
+    de: 'saphirglas',
+    fr: 'verre saphir',
+    it: 'vetro zaffiro',
+    ja: 'サファイアガラス, サファイア風防',
+  },
 } satisfies Wordings;
 
 /** What the title of a whole watch mentions only now and then. */
@@ -67,7 +74,7 @@ export const DETAILS = {
     ja: 'バックル, 尾錠, クラスプ, 中留',
   },
   insert: {
-    en: 'insert, inserts',
+    en: 'insert, inserts, ring',
     de: '-inlay',
     it: 'inserto',
     ja: 'インサート',
@@ -105,7 +112,8 @@ export const GOODS = {
       zeigerspiel, mittelteil, -deckel, gehäuseboden, boden, -tubus, -dichtung,
       -dichtungen, dichtungssatz, -welle, -feder, -federsteg, -federstege,
       federhaus, -schraube, -schrauben, -drücker, -ventil, schwungmasse, unruh,
-      -brücke, -scheibe, -verlängerung, glasring, haltering, spannring`,
+      -brücke, -scheibe, -verlängerung, glasring, haltering, spannring,
+      einlegering, lünettenring, werkring`,
     fr: 'maillon, maillons, carrure, joint, joints, tige, poussoir, ressort',
     it: `ricambio, ricambi, maglia, maglie, finali, terminali, guarnizione,
       guarnizioni, valvola, molla, bilanciere, ruota, pulsante, anse`,
@@ -118,16 +126,16 @@ export const GOODS = {
   },
   merchandise: {
     en: `winder, watch roll, watch stand, display stand, display case,
-      travel case, storage case, pouch, protector, protection, protective,
+      storage case, protector, protectors, protection film, protective film,
       tool kit, opener, screwdriver, loupe, clock, poster, art print,
-      print ad, advert, advertisement, catalog, catalogue, book, magazine,
-      keychain, keyring, key ring, cufflinks, pen, wallet, card holder, hat,
+      print ad, advert, advertisement, catalog, catalogue, hardcover, magazine,
+      keychain, keyring, key ring, cufflinks, pen, hat,
       baseball cap, shirt, hoodie, mug, bag, sunglasses, necklace, cloth,
       decal, artwork, wall art, blueprint`,
     de: `uhrenbeweger, -schutz, -schutzfolie, -werkzeug, -öffner, wanduhr,
       tischuhr, -katalog, prospekt, reklame, werbung, buch,
       schlüsselanhänger, manschettenknöpfe, kugelschreiber, -tasche,
-      -aufsteller, -ständer, poliertuch, -kissen`,
+      -aufsteller, -ständer, poliertuch, uhrenkissen`,
     fr: 'affiche, publicité, livre, porte clés, pochette',
     it: 'catalogo, libro, pubblicità, portachiavi, gemelli',
     es: 'llavero',
@@ -160,7 +168,8 @@ export const EXTRAS = {
   },
   trimmings: {
     en: `booklet, booklets, brochure, instructions, instruction manual,
-      owners manual, user manual, tag, tags, hangtag, warranty, service, anchor`,
+      owners manual, user manual, tag, tags, hangtag, warranty, service, anchor,
+      book, books, wallet, card holder, pouch, travel case`,
     de: '-anleitung, beschreibung, broschüre, -heft, garantie, -siegel, anker',
     fr: 'livret',
     it: 'libretto, libretti, sigillo',
