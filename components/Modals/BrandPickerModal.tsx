@@ -1,6 +1,6 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {searchBrands} from '../../lib/Helpers/brandSearchHelper';
@@ -19,6 +19,8 @@ interface BrandPickerModalProps {
   chosenIds: string[];
   onChange(chosenIds: string[]): void;
   onClose(): void;
+  /** Stands in for the list while the brands are not here. */
+  placeholder?: ReactElement;
   noteFor?(brand: Brand): string | undefined;
 }
 
@@ -28,6 +30,7 @@ export const BrandPickerModal = ({
   chosenIds,
   onChange,
   onClose,
+  placeholder,
   noteFor,
 }: BrandPickerModalProps) => {
   const {t} = useTranslation();
@@ -64,6 +67,8 @@ export const BrandPickerModal = ({
         style={styles.gutter}
       />
       <FlashList
+        // Each search starts at the top.
+        key={text}
         data={shown}
         extraData={chosenIds}
         keyExtractor={brand => brand.id}
@@ -85,11 +90,13 @@ export const BrandPickerModal = ({
           />
         )}
         ListEmptyComponent={
-          <EmptyState
-            icon={faMagnifyingGlass}
-            title={t('brandPicker.emptyTitle')}
-            hint={t('brandPicker.emptyHint')}
-          />
+          placeholder ?? (
+            <EmptyState
+              icon={faMagnifyingGlass}
+              title={t('brandPicker.emptyTitle')}
+              hint={t('brandPicker.emptyHint')}
+            />
+          )
         }
       />
     </Sheet>

@@ -24,7 +24,7 @@ export function distinctWordsOf(text: string): string[] {
   return [...new Set(wordsOf(text))];
 }
 
-export function hasWords(text: string, words: string[]): boolean {
+function hasWords(text: string, words: string[]): boolean {
   const present = wordsOf(text);
   return words.every(word => present.includes(word));
 }
@@ -42,6 +42,29 @@ export function matchesSearch(
 
 const phraseOf = (text: string) => ` ${wordsOf(text).join(' ')} `;
 
+// Folding is the slow part of a keystroke, and a save never changes.
+const savedPhrases = new WeakMap<NewsItem, string>();
+
+/** Narrows saves while the member types, so the last word may be unfinished. */
+export function searchSaves<Save extends NewsItem>(
+  saves: Save[],
+  text: string,
+) {
+  const wanted = wordsOf(text).map((word, position, words) =>
+    position < words.length - 1 || text.endsWith(' ')
+      ? ` ${word} `
+      : ` ${word}`,
+  );
+  return saves.filter(save =>
+    wanted.every(word => {
+      const phrase =
+        savedPhrases.get(save) ?? phraseOf(`${save.title} ${save.sourceName}`);
+      savedPhrases.set(save, phrase);
+      return phrase.includes(word);
+    }),
+  );
+}
+
 /** Equal for two mutes that hide the same things. */
 export function muteKey(mute: NewsMute): string {
   switch (mute.kind) {
@@ -52,6 +75,10 @@ export function muteKey(mute: NewsMute): string {
     case 'shorts':
       return 'shorts';
   }
+}
+
+export function isMuted(mutes: NewsMute[], mute: NewsMute): boolean {
+  return mutes.some(other => muteKey(other) === muteKey(mute));
 }
 
 /** Returns the test that an item passes when nothing mutes it. Words count whole and in order. */
