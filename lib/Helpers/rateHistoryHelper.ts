@@ -2,7 +2,7 @@ import type {Money, RateHistory} from '../../types/money';
 import type {Day, MedianPoint} from '../../types/prices';
 
 // Well past the longest closure of the bank, which is four days at Easter.
-const MOST_CARRIED_DAYS = 10;
+export const MOST_CARRIED_DAYS = 10;
 
 /**
  * Units per dollar on a day; no history means dollars. A closed day takes the last
