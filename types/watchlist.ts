@@ -2,6 +2,13 @@ import {z} from 'zod/v3';
 import {idSchema, instantSchema} from './fields';
 import {moneySchema} from './money';
 
+export const WATCHLIST_ORDERS = [
+  'added',
+  'sinceAdded',
+  'month',
+  'price',
+  'name',
+] as const;
 export const TARGET_DIRECTIONS = ['below', 'above'] as const;
 export const MOST_TARGET_AMOUNT = 1e12;
 
@@ -35,6 +42,7 @@ export const priceAlertSchema = z.object({
 /** members/{uid}/alertMarks/seen: the time of the newest alert that the member has seen. */
 export const alertMarkSchema = z.object({seenUntil: instantSchema});
 
+export type WatchlistOrder = (typeof WATCHLIST_ORDERS)[number];
 export type Target = z.infer<typeof targetSchema>;
 export type WatchlistItem = z.infer<typeof watchlistItemSchema>;
 export type PriceAlert = z.infer<typeof priceAlertSchema>;

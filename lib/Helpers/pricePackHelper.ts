@@ -53,3 +53,8 @@ export function unpackPoints(packed: string): PricePoint[] {
     };
   });
 }
+
+/** Whether there is a point for the day, without unpacking. */
+export function holdsDay(packed: string, day: Day): boolean {
+  return packed.includes(`[${day},`);
+}

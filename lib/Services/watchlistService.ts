@@ -1,15 +1,22 @@
-import {skipToken, useQuery} from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {
   collection,
   deleteDoc,
   doc,
   runTransaction,
   Timestamp,
+  type Firestore,
 } from 'firebase/firestore/lite';
 import {useMemo} from 'react';
 import {watchlistItemSchema, type WatchlistItem} from '../../types/watchlist';
 import {awaitFirestore, readDocs} from '../Apis/firestore';
 import {useCatalogue} from './catalogueService';
+import {refuseWhenOffline} from './connectionService';
 import {useMemberWrite} from './memberWriteService';
 import {keptOffline} from './offlineCopyService';
 import {memberKey} from './queryService';
@@ -48,34 +55,57 @@ interface Watching {
   change?: Pick<WatchlistItem, 'target'>;
 }
 
+function storeWatching(db: Firestore, uid: string, {item, change}: Watching) {
+  const ref = doc(db, watchlistPath(uid), item.referenceId);
+  const fresh = {...item, addedAt: Timestamp.fromMillis(item.addedAt)};
+  return awaitFirestore(
+    runTransaction(
+      db,
+      async transaction => {
+        const stored = (await transaction.get(ref)).data();
+        transaction.set(ref, {...(stored ?? fresh), ...change});
+      },
+      // A retry could land after the member has been told that it failed.
+      {maxAttempts: 1},
+    ),
+  );
+}
+
+function applyWatching(items: WatchlistItem[], {item, change}: Watching) {
+  const stored = items.find(
+    ({referenceId}) => referenceId === item.referenceId,
+  );
+  return [
+    ...without(items, item.referenceId),
+    {...(stored ?? item), ...change},
+  ];
+}
+
 export function useWatch() {
   const {db} = useFirebase();
   return useMemberWrite<Watching, WatchlistItem[]>({
     subject: 'watchlist',
-    write: ({item, change}, {uid}) =>
-      awaitFirestore(
-        runTransaction(
-          db,
-          async transaction => {
-            const ref = doc(db, watchlistPath(uid), item.referenceId);
-            const stored = (await transaction.get(ref)).data() ?? {
-              ...item,
-              addedAt: Timestamp.fromMillis(item.addedAt),
-            };
-            transaction.set(ref, {...stored, ...change});
-          },
-          {maxAttempts: 1},
-        ),
-      ),
+    write: (watching, {uid}) => storeWatching(db, uid, watching),
     queryKey: ({uid}) => watchlistKey(uid),
-    apply: (items, {item, change}) => [
-      ...without(items, item.referenceId),
-      {
-        ...(items.find(({referenceId}) => referenceId === item.referenceId) ??
-          item),
-        ...change,
-      },
-    ],
+    apply: applyWatching,
+  });
+}
+
+/** Not optimistic: the form stays open, with what was typed, until the target is stored. */
+export function useSaveTarget(uid: string) {
+  const {db} = useFirebase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    scope: {id: 'watchlist'},
+    mutationFn(watching: Watching) {
+      refuseWhenOffline();
+      return storeWatching(db, uid, watching);
+    },
+    onSuccess: (_result, watching) =>
+      queryClient.setQueryData<WatchlistItem[]>(
+        watchlistKey(uid),
+        items => items && applyWatching(items, watching),
+      ),
   });
 }
 
