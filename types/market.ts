@@ -1,6 +1,6 @@
 import {z} from 'zod/v3';
 import {currencySchema, idSchema} from './fields';
-import {listingSchema, marketSourceSchema} from './listing';
+import {listingSchema, MARKET_SOURCES, marketSourceSchema} from './listing';
 import {
   BRACELETS,
   CASE_MATERIALS,
@@ -16,6 +16,7 @@ export const MARKET_SORTS = [
   'priceDown',
   'newest',
 ] as const;
+export const MOST_QUERY_LENGTH = 100;
 export const MOST_SEARCH_PAGES = 40;
 
 /** The filters that take any of several values, with those values. */
@@ -59,6 +60,17 @@ export const marketFiltersSchema = z.object({
   ),
 });
 
+/** The filters, with the two choices that the phone applies itself. */
+export const marketChoicesSchema = marketFiltersSchema.extend({
+  sources: z
+    .array(marketSourceSchema)
+    .min(1, 'market/noSource')
+    .default([...MARKET_SOURCES]),
+  showsUnconfirmed: z.boolean().default(false),
+});
+
+export const noChoices = () => marketChoicesSchema.parse({});
+
 const foundListingSchema = listingSchema.extend({
   /** Ascends in the chosen order, across sources. Null when the listing cannot be placed. */
   rank: z.number().nullable(),
@@ -82,7 +94,7 @@ export const searchMarketCall = {
       .string()
       .trim()
       .min(1, 'market/queryLength')
-      .max(100, 'market/queryLength'),
+      .max(MOST_QUERY_LENGTH, 'market/queryLength'),
     filters: marketFiltersSchema.default({}),
     /** The currency of the price filter. */
     currency: currencySchema.default('USD'),
@@ -109,6 +121,7 @@ export const referenceListingsCall = {
 
 export type MarketSort = (typeof MARKET_SORTS)[number];
 export type MarketFilters = z.infer<typeof marketFiltersSchema>;
+export type MarketChoices = z.infer<typeof marketChoicesSchema>;
 export type MarketSearch = z.infer<typeof searchMarketCall.input>;
 export type FoundListing = z.infer<typeof foundListingSchema>;
 export type SourceResult = z.infer<typeof sourceResultSchema>;

@@ -1,0 +1,149 @@
+import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useMarketSearch} from '../../lib/Services/marketService';
+import {useShownPrice} from '../../lib/Services/ratesService';
+import {space} from '../../styles/tokens';
+import {
+  noChoices,
+  type FoundListing,
+  type MarketChoices,
+  type MarketSort,
+} from '../../types/market';
+import {Button} from '../Common/Button';
+import {Divider} from '../Common/Card';
+import {EmptyState} from '../Common/EmptyState';
+import {ListFooter} from '../Common/ListFooter';
+import {ListingRow} from '../Common/ListingRow';
+import {LoadState} from '../Common/LoadState';
+import {Skeleton} from '../Common/Skeleton';
+import {MarketCredits} from '../Modals/MarketCredits';
+import {ResultNotes} from './ResultNotes';
+
+const SCREENFUL = 8;
+
+interface MarketResultsProps {
+  text: string;
+  choices: MarketChoices;
+  sort: MarketSort;
+  onChangeChoices(choices: MarketChoices): void;
+}
+
+export const MarketResults = ({
+  text,
+  choices,
+  sort,
+  onChangeChoices,
+}: MarketResultsProps) => {
+  const {t} = useTranslation(['market', 'common']);
+  const navigation = useNavigation();
+  const showPrice = useShownPrice();
+  const list = useRef<FlashListRef<FoundListing>>(null);
+  const {query, startOver} = useMarketSearch(text, choices, sort);
+  const {data: results, fetchNextPage} = query;
+  const canGoOn =
+    query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const goesOnUnasked = canGoOn && Boolean(results?.isWorthGoingOn);
+  useScrollToTop(list);
+
+  // A list too short to scroll never reaches its end.
+  useEffect(() => {
+    if (goesOnUnasked && results && results.listings.length < SCREENFUL) {
+      fetchNextPage({cancelRefetch: false});
+    }
+  }, [fetchNextPage, goesOnUnasked, results]);
+
+  if (!results) {
+    return <LoadState query={query} />;
+  }
+
+  const renderEmpty = () => {
+    if (query.isFetching || goesOnUnasked) {
+      return <Skeleton rows={4} />;
+    }
+    if (results.unavailable.length === choices.sources.length) {
+      return (
+        <EmptyState
+          icon={faTriangleExclamation}
+          title={t('common:failedTitle')}
+          hint={t('errors.unavailable')}
+          action={{label: t('common:retry'), onPress: startOver}}
+        />
+      );
+    }
+    const isFiltered = JSON.stringify(choices) !== JSON.stringify(noChoices());
+    return (
+      <EmptyState
+        icon={faMagnifyingGlass}
+        title={t('results.emptyTitle')}
+        hint={t(isFiltered ? 'results.emptyFilteredHint' : 'results.emptyHint')}
+        action={
+          isFiltered
+            ? {
+                label: t('results.clearFilters'),
+                onPress: () => onChangeChoices(noChoices()),
+              }
+            : undefined
+        }
+      />
+    );
+  };
+
+  return (
+    <FlashList
+      ref={list}
+      data={results.listings}
+      keyExtractor={listing => listing.id}
+      renderItem={({item}) => (
+        <ListingRow
+          listing={item}
+          price={showPrice(item.price)}
+          hasAge={sort === 'newest'}
+          onPress={() =>
+            navigation.navigate('Browser', {url: item.url, title: item.title})
+          }
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={1.5}
+      onEndReached={() =>
+        goesOnUnasked && fetchNextPage({cancelRefetch: false})
+      }
+      ListHeaderComponent={
+        <ResultNotes
+          results={results}
+          sort={sort}
+          onRetry={startOver}
+          onShowUnconfirmed={() =>
+            onChangeChoices({...choices, showsUnconfirmed: true})
+          }
+        />
+      }
+      ListEmptyComponent={renderEmpty()}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {canGoOn ? (
+            <Button
+              kind="quiet"
+              label={t('results.loadMore')}
+              onPress={() => fetchNextPage()}
+            />
+          ) : (
+            <ListFooter query={query} />
+          )}
+          <MarketCredits sources={results.listings.map(({source}) => source)} />
+        </View>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {padding: space.lg, paddingTop: 0},
+});
