@@ -41,6 +41,7 @@ export const serverSettingsSchema = z.object({
   MODEL_URL: address.optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_KEY: z.string().optional(),
+  MODEL_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(60).default(50),
 });
 
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;

@@ -1,5 +1,6 @@
 import {range} from 'd3-array';
 import {catalogue as bundledCatalogue} from '../../data/catalogue';
+import {fromEuroRates} from '../../functions/Helpers/euroRatesHelper';
 import {DAY} from '../../lib/Helpers/timeHelper';
 import type {Catalogue, Reference} from '../../types/catalogue';
 import {MARKET_SOURCES, type MarketSource} from '../../types/listing';
@@ -7,6 +8,7 @@ import type {ListingAttributes} from '../../types/listingAttributes';
 import type {Money, PerUsd} from '../../types/money';
 import {createChance} from './chance';
 import type {DialLook} from './dialPicture';
+import {sampleEuroRates} from './euroRates';
 import {NOISE, writeTitle} from './listingTitles';
 import {sampleSpecsOf} from './watchSpecs';
 
@@ -26,14 +28,13 @@ export interface StockItem {
   look: DialLook;
 }
 
-/** The marketplaces' own rates, which differ a little from the app's, as real ones do. */
-export const MARKET_PER_USD: PerUsd = {
-  USD: 1,
-  EUR: 0.9,
-  GBP: 0.77,
-  CHF: 0.85,
-  JPY: 150,
-};
+const [latestRates] = sampleEuroRates(7, Date.now());
+
+/** The rates that the stand-in marketplaces convert at. */
+export const MARKET_PER_USD: PerUsd =
+  (latestRates &&
+    fromEuroRates(latestRates.day, latestRates.perEuro)?.perUsd) ??
+  {};
 
 const SELLERS = [
   {city: 'New York', country: 'US', currency: 'USD'},

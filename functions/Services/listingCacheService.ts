@@ -1,4 +1,4 @@
-import type {Timestamp} from 'firebase-admin/firestore';
+import type {DocumentReference, Timestamp} from 'firebase-admin/firestore';
 import {warn} from 'firebase-functions/logger';
 import {withDeadline} from '../../lib/Helpers/deadlineHelper';
 import {DAY, MINUTE} from '../../lib/Helpers/timeHelper';
@@ -14,7 +14,7 @@ import {hashOf} from '../Helpers/hashHelper';
 import {openSource} from './marketplacesService';
 import {spendAllowance, type RateLimit} from './rateLimitService';
 
-export const CACHE_MS = 10 * MINUTE;
+const CACHE_MS = 10 * MINUTE;
 
 // Only calls that reach a marketplace count, as the rest spend no one's quota.
 export const SEARCH_LIMITS: [RateLimit, RateLimit] = [
@@ -25,16 +25,38 @@ export const SEARCH_LIMITS: [RateLimit, RateLimit] = [
 type SearchRequest = Omit<PageRequest, 'isBulk'>;
 
 /** Resolves to null when the source is unavailable. */
-export type ReadPage = (
+type ReadPage = (
   source: MarketSource,
   request: SearchRequest,
 ) => Promise<OfferPage | null>;
+
+/** One string, as nothing queries its fields and so none needs an index. */
+export function cacheEntryOf(
+  {now}: ServerContext,
+  value: unknown,
+  lifetimeMs: number,
+) {
+  return {json: JSON.stringify(value), expiresAt: new Date(now() + lifetimeMs)};
+}
+
+/** Firestore removes expired documents up to a day late, so the time is checked here. */
+export async function readCached<Value>(
+  {now}: ServerContext,
+  ref: DocumentReference,
+): Promise<Value | null> {
+  const entry = (await ref.get()).data() as
+    | {json: string; expiresAt: Timestamp}
+    | undefined;
+  return entry && entry.expiresAt.toMillis() > now()
+    ? JSON.parse(entry.json)
+    : null;
+}
 
 async function fetchAndKeep(
   context: ServerContext,
   source: MarketSource,
   request: SearchRequest,
-  path: string,
+  ref: DocumentReference,
 ) {
   const {fetchPage, close} = await openSource(context, source, 'search');
   const page = await withDeadline(
@@ -49,12 +71,7 @@ async function fetchAndKeep(
   });
   await Promise.all([
     close(),
-    // As one string, a page is read and written several times faster than as fields.
-    page &&
-      context.db.doc(path).set({
-        page: JSON.stringify(page),
-        expiresAt: new Date(context.now() + CACHE_MS),
-      }),
+    page && ref.set(cacheEntryOf(context, page, CACHE_MS)),
   ]);
   return page;
 }
@@ -68,18 +85,18 @@ export function createPageReader(
   return async (source, {text, filters, sort, page}) => {
     const words = keywordsOf(text).join(' ').toLowerCase();
     const request = {text: words, filters, sort, page};
-    const path = `listingCache/${hashOf(source, JSON.stringify(request))}`;
-    const kept = (await context.db.doc(path).get()).data() as
-      | {page: string; expiresAt: Timestamp}
-      | undefined;
-    if (kept && kept.expiresAt.toMillis() > context.now()) {
-      return JSON.parse(kept.page) as OfferPage;
+    const ref = context.db.doc(
+      `listingCache/${hashOf(source, JSON.stringify(request))}`,
+    );
+    const kept = await readCached<OfferPage>(context, ref);
+    if (kept) {
+      return kept;
     }
     await (allowance ??= Promise.all(
       SEARCH_LIMITS.map(limit =>
         spendAllowance(context, limit, uid ?? address),
       ),
     ));
-    return fetchAndKeep(context, source, request, path);
+    return fetchAndKeep(context, source, request, ref);
   };
 }

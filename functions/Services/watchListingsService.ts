@@ -1,5 +1,5 @@
 import {sort} from 'd3-array';
-import type {Catalogue} from '../../types/catalogue';
+import type {Catalogue, Reference} from '../../types/catalogue';
 import {Failure} from '../../types/failure';
 import {listingSchema, MARKET_SOURCES} from '../../types/listing';
 import {
@@ -28,20 +28,22 @@ export function createWatchSearch(
 ) {
   const readPage = createPageReader(context, caller);
   return async (
-    watch: {brand: string; refNumber: string},
+    {brandId, refNumber}: Pick<Reference, 'brandId' | 'refNumber'>,
     budget: Range = OPEN_RANGE,
     currency = 'USD',
   ): Promise<WatchListings> => {
+    const brand = catalogue.brands.find(({id}) => id === brandId)?.name ?? '';
+    const band = catalogue.references.find(
+      known => known.brandId === brandId && known.refNumber === refNumber,
+    )?.priceBandUsd;
+    const plausible = {min: band?.low ?? null, max: band?.high ?? null};
     const pages = await Promise.all(
       MARKET_SOURCES.flatMap(source => {
         const marketplace = marketplaceOf(context.settings, source);
         return marketplace
           ? readPage(source, {
               // Japanese shops often write the brand in katakana only.
-              text:
-                source === 'rakuten'
-                  ? watch.refNumber
-                  : `${watch.brand} ${watch.refNumber}`,
+              text: source === 'rakuten' ? refNumber : `${brand} ${refNumber}`,
               filters: {
                 ...marketFiltersSchema.parse({}),
                 price: rangeToAsk(
@@ -57,7 +59,7 @@ export function createWatchSearch(
           : [];
       }),
     );
-    const mismatchOf = createListingMatcher(watch, catalogue);
+    const mismatchOf = createListingMatcher({brand, refNumber}, catalogue);
     const matches = pages
       .flatMap(page => page?.offers ?? [])
       .filter(
@@ -65,6 +67,7 @@ export function createWatchSearch(
           !offer.isAuction &&
           offer.condition !== 'parts' &&
           priceFits(offer.price, budget, currency, perUsd) &&
+          priceFits(offer.price, plausible, 'USD', perUsd) !== false &&
           mismatchOf(offer) === null,
       );
     return {
@@ -85,16 +88,11 @@ export const findReferenceListings = defineCallable(
       readLatestRates(context),
     ]);
     const reference = catalogue.references.find(({id}) => id === referenceId);
-    const brand = catalogue.brands.find(({id}) => id === reference?.brandId);
-    if (!reference || !brand) {
+    if (!reference) {
       throw new Failure('common/invalid');
     }
     const search = createWatchSearch(context, caller, catalogue, rates?.perUsd);
-    const {low, high} = reference.priceBandUsd;
-    const {listings, isComplete} = await search(
-      {brand: brand.name, refNumber: reference.refNumber},
-      {min: low, max: high},
-    );
+    const {listings, isComplete} = await search(reference);
     if (listings.length === 0 && !isComplete) {
       throw new Failure('market/unavailable');
     }
