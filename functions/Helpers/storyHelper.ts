@@ -1,8 +1,16 @@
-import {wordsOf} from '../../lib/Helpers/textHelper';
 import {DAY} from '../../lib/Helpers/timeHelper';
 import type {Catalogue} from '../../types/catalogue';
+import {mentionFinderFor} from './brandMentionHelper';
+import {isRare, readWords, type Word} from './headlineWordsHelper';
+import {isChatter, readClues} from './storyCluesHelper';
+import {contradict, likeness, type Report} from './storyLikenessHelper';
 
 export const STORY_WINDOW_MS = 4 * DAY;
+
+// These keep a flood of like titles from costing the square of their number.
+const NEIGHBOURS_EACH_WAY = 40;
+const LINKS_PER_ITEM = 8;
+const MEMBERS_CHECKED = 12;
 
 export interface StoryItem {
   id: string;
@@ -10,25 +18,142 @@ export interface StoryItem {
   title: string;
   publishedAt: number;
   brandIds: string[];
+  /** A forum thread needs more evidence than an article or a video. */
+  type?: string;
 }
 
 export interface KnownStoryItem extends StoryItem {
   storyId: string;
 }
 
+interface Story {
+  /** Set once the story is stored, after which it never changes. */
+  knownId?: string;
+  members: Entry[];
+}
+
+interface Entry {
+  item: StoryItem;
+  isFresh: boolean;
+  /** Its place in time among all entries. */
+  rank: number;
+  words: Word[];
+  story: Story;
+  /** Its place in the list, by time, of each of its brands and rare words. */
+  places: {list: Entry[]; at: number}[];
+  report?: Report;
+}
+
+function indexEntries(fresh: StoryItem[], known: KnownStoryItem[]): Entry[] {
+  const knownStories = new Map<string | undefined, Story>(
+    known.map(({storyId}) => [storyId, {knownId: storyId, members: []}]),
+  );
+  const lists = new Map<string, Entry[]>();
+  return [
+    ...known.map(item => ({item, storyId: item.storyId})),
+    ...fresh.map(item => ({item, storyId: undefined})),
+  ]
+    .sort(
+      ({item: a}, {item: b}) =>
+        a.publishedAt - b.publishedAt || (a.id < b.id ? -1 : 1),
+    )
+    .map(({item, storyId}, rank) => {
+      const words = readWords(item.title);
+      const story = knownStories.get(storyId) ?? {members: []};
+      const entry: Entry = {
+        item,
+        isFresh: storyId === undefined,
+        rank,
+        words,
+        story,
+        places: [],
+      };
+      story.members.push(entry);
+      const keys = isChatter(words)
+        ? []
+        : [...item.brandIds, ...words.filter(isRare).map(({stem}) => stem)];
+      for (const key of new Set(keys)) {
+        const list = lists.get(key) ?? [];
+        lists.set(key, list);
+        entry.places.push({list, at: list.push(entry) - 1});
+      }
+      return entry;
+    });
+}
+
+function candidatesFor({item, rank, places}: Entry) {
+  const neighbours = places.flatMap(({list, at}) =>
+    list.slice(
+      Math.max(0, at - NEIGHBOURS_EACH_WAY),
+      at + NEIGHBOURS_EACH_WAY + 1,
+    ),
+  );
+  return [...new Set(neighbours)].filter(
+    other =>
+      (!other.isFresh || other.rank < rank) &&
+      other.item.sourceId !== item.sourceId &&
+      Math.abs(other.item.publishedAt - item.publishedAt) <= STORY_WINDOW_MS,
+  );
+}
+
+function merge(a: Story, b: Story) {
+  const [larger, smaller] =
+    a.members.length < b.members.length ? [b, a] : [a, b];
+  larger.knownId ??= smaller.knownId;
+  for (const member of smaller.members) {
+    member.story = larger;
+    larger.members.push(member);
+  }
+}
+
 /** The story of each fresh item. A new story takes the id of its first report. */
 export function assignStories(
   fresh: StoryItem[],
   known: KnownStoryItem[],
-  _catalogue: Catalogue,
+  catalogue: Catalogue,
 ): Map<string, string> {
-  const keyOf = (item: StoryItem) => wordsOf(item.title).join(' ');
-  const stories = new Map(known.map(item => [keyOf(item), item.storyId]));
+  const findMentions = mentionFinderFor(catalogue);
+  const brandById = new Map(catalogue.brands.map(brand => [brand.id, brand]));
+  const reportOf = (entry: Entry) =>
+    (entry.report ??= {
+      brands: entry.item.brandIds.flatMap(id => brandById.get(id) ?? []),
+      clues: readClues(entry.words, findMentions(entry.words)),
+      publishedAt: entry.item.publishedAt,
+      isThread: entry.item.type === 'forum',
+    });
+  // One source seldom reports a story twice, so its two items must be alike themselves.
+  const clash = (a: Entry, b: Entry) =>
+    contradict(reportOf(a), reportOf(b)) ||
+    (a.item.sourceId === b.item.sourceId &&
+      likeness(reportOf(a), reportOf(b)) < 0);
+  const canMerge = (a: Story, b: Story) =>
+    a !== b &&
+    !(a.knownId && b.knownId) &&
+    !a.members
+      .slice(0, MEMBERS_CHECKED)
+      .some(one =>
+        b.members.slice(0, MEMBERS_CHECKED).some(other => clash(one, other)),
+      );
+
+  const entries = indexEntries(fresh, known).filter(entry => entry.isFresh);
+  const links = entries.flatMap(entry =>
+    candidatesFor(entry)
+      .map(other => ({
+        entry,
+        other,
+        margin: likeness(reportOf(entry), reportOf(other)),
+      }))
+      .filter(({other, margin}) => margin >= 0 && !clash(entry, other))
+      .sort((a, b) => b.margin - a.margin)
+      .slice(0, LINKS_PER_ITEM),
+  );
+  // The surest links come first, so that a vague title cannot tie two launches together.
+  for (const {entry, other} of links.sort((a, b) => b.margin - a.margin)) {
+    if (canMerge(entry.story, other.story)) {
+      merge(entry.story, other.story);
+    }
+  }
   return new Map(
-    fresh.map(item => {
-      const storyId = stories.get(keyOf(item)) ?? item.id;
-      stories.set(keyOf(item), storyId);
-      return [item.id, storyId];
-    }),
+    entries.map(({item, story}) => [item.id, (story.knownId ??= item.id)]),
   );
 }

@@ -1,0 +1,136 @@
+import {DAY} from '../../lib/Helpers/timeHelper';
+import type {Brand} from '../../types/catalogue';
+import type {ClueKind, Clues} from './storyCluesHelper';
+
+export interface Report {
+  brands: Brand[];
+  clues: Clues;
+  publishedAt: number;
+  isThread: boolean;
+}
+
+/** What it is worth that two headlines share a clue. */
+const WEIGHTS: Record<ClueKind, number> = {
+  reference: 3,
+  name: 2,
+  family: 1.5,
+  rareWord: 1.5,
+  modelNumber: 1,
+  complication: 0.75,
+  business: 0.75,
+  size: 0.5,
+  colour: 0.5,
+  material: 0.5,
+  feature: 0.5,
+  commonWord: 0.5,
+  occasion: 0.25,
+  watch: 0,
+};
+
+/** Written about every day, so that naming one says little. */
+const EVERYDAY_BRANDS = new Set([
+  'audemars-piguet',
+  'cartier',
+  'casio',
+  'citizen',
+  'grand-seiko',
+  'omega',
+  'patek-philippe',
+  'rolex',
+  'seiko',
+  'tag-heuer',
+  'timex',
+  'tudor',
+]);
+
+/** The shared weight that makes two headlines one story. */
+const NEEDED = {
+  noBrand: 3,
+  everydayBrand: 2.5,
+  majorBrand: 1.5,
+  smallBrand: 0.5,
+};
+const NEEDED_PER_THREAD = 0.75;
+const SAME_DAYS = {withinMs: 2 * DAY, weight: 0.5};
+const LEAST_SHARE_WITHOUT_BRAND = 0.5;
+
+const EXCLUSIVE_KINDS: ClueKind[] = ['family', 'reference', 'modelNumber'];
+const VARIANT_KINDS: ClueKind[] = [
+  'colour',
+  'material',
+  'complication',
+  'size',
+];
+const IDENTIFYING_KINDS: ClueKind[] = [...EXCLUSIVE_KINDS, 'name'];
+
+const cluesOf = ({clues}: Report, kinds: ClueKind[]) =>
+  [...clues].flatMap(([clue, kind]) => (kinds.includes(kind) ? clue : []));
+
+const shares = (a: Report, b: Report, kinds: ClueKind[]) =>
+  cluesOf(a, kinds).some(clue => b.clues.has(clue)) ||
+  cluesOf(b, kinds).some(clue => a.clues.has(clue));
+
+const states = (report: Report, kinds: ClueKind[]) =>
+  cluesOf(report, kinds).length > 0;
+
+const differIn = (a: Report, b: Report, kinds: ClueKind[]) =>
+  states(a, kinds) && states(b, kinds) && !shares(a, b, kinds);
+
+const sharedBrands = (a: Report, b: Report) =>
+  a.brands.filter(brand => b.brands.includes(brand));
+
+function sharedWeight(a: Report, b: Report) {
+  let weight = 0;
+  a.clues.forEach((kind, clue) => {
+    const otherKind = b.clues.get(clue);
+    weight += otherKind ? Math.max(WEIGHTS[kind], WEIGHTS[otherKind]) : 0;
+  });
+  return weight;
+}
+
+/** Whether two headlines plainly name different watches. */
+export function contradict(a: Report, b: Report) {
+  return (
+    (a.brands.length > 0 &&
+      b.brands.length > 0 &&
+      sharedBrands(a, b).length === 0) ||
+    EXCLUSIVE_KINDS.some(kind => differIn(a, b, [kind])) ||
+    differIn(a, b, IDENTIFYING_KINDS) ||
+    // Reports of one launch often pick out different versions of it.
+    (!shares(a, b, ['reference', 'name']) &&
+      [...VARIANT_KINDS, 'name' as const].some(kind => differIn(a, b, [kind])))
+  );
+}
+
+function neededFor({id, category}: Brand) {
+  if (EVERYDAY_BRANDS.has(id)) {
+    return NEEDED.everydayBrand;
+  }
+  return category === 'swissMajor' ? NEEDED.majorBrand : NEEDED.smallBrand;
+}
+
+/** By how much two headlines pass for one story: zero or more if they do. */
+export function likeness(a: Report, b: Report): number {
+  const brands = sharedBrands(a, b);
+  const weight = sharedWeight(a, b);
+  const evidence =
+    weight - NEEDED_PER_THREAD * (Number(a.isThread) + Number(b.isThread));
+  if (brands.length === 0) {
+    const meanWeight = (sharedWeight(a, a) + sharedWeight(b, b)) / 2;
+    return (
+      evidence -
+      Math.max(NEEDED.noBrand, LEAST_SHARE_WITHOUT_BRAND * meanWeight)
+    );
+  }
+  const needed = Math.min(...brands.map(neededFor));
+  // Launches come out together under embargo; a brand's other news is no launch.
+  if (
+    !shares(a, b, ['business']) &&
+    (states(a, ['business']) || states(b, ['business']))
+  ) {
+    return evidence - Math.max(needed, NEEDED.majorBrand);
+  }
+  const isSameDays =
+    Math.abs(a.publishedAt - b.publishedAt) <= SAME_DAYS.withinMs;
+  return evidence + (isSameDays ? SAME_DAYS.weight : 0) - needed;
+}
