@@ -4,6 +4,7 @@ import {wordsOf} from '../../lib/Helpers/textHelper';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 30;
+const MOST_TYPED_ROWS = 10;
 
 export interface TableShape<Column extends string> {
   /** Each column, with the other headers that mean it. Case, accents and punctuation do not count. */
@@ -16,7 +17,7 @@ export interface TableRow<Column extends string> {
   line: number;
   /** Trimmed, and empty for a column that the file lacks. */
   cells: Record<Column, string>;
-  /** Set when the row has a stray separator or quote, so its cells cannot be trusted. */
+  /** Set when the row is cut off or has a stray separator or quote, so its cells cannot be trusted. */
   problem?: string;
 }
 
@@ -95,6 +96,22 @@ export function parseTable<Column extends string>(
     delimiter: header.delimiter,
   });
   const misquoted = new Set(errors.map(error => error.row));
+  function problemWith(values: string[], rowIndex: number) {
+    const width = header.row.length;
+    if (misquoted.has(rowIndex)) {
+      return 'a quote is not closed';
+    }
+    if (values.slice(width).some(value => value.trim())) {
+      return 'it has more cells than the header';
+    }
+    // People who type a file leave out empty cells, but seldom in the last of many rows alone.
+    const isCutOff =
+      rowIndex === data.length - 1 &&
+      rowIndex > header.rowIndex + MOST_TYPED_ROWS &&
+      values.length < width &&
+      data.slice(-MOST_TYPED_ROWS, -1).every(row => row.length >= width);
+    return isCutOff ? 'the file ends in the middle of it' : undefined;
+  }
   const headerText = header.row.join('');
   const rows: TableRow<Column>[] = [];
   let line = 1;
@@ -110,15 +127,7 @@ export function parseTable<Column extends string>(
         (position = -1, column) =>
           (cells[column] = values[position]?.trim() ?? ''),
       );
-      const hasExtraCells = values
-        .slice(header.row.length)
-        .some(value => value.trim());
-      const problem = misquoted.has(rowIndex)
-        ? 'a quote is not closed'
-        : hasExtraCells
-        ? 'it has more cells than the header'
-        : undefined;
-      rows.push({line, cells, problem});
+      rows.push({line, cells, problem: problemWith(values, rowIndex)});
     }
     line += rowText.split('\n').length;
   });

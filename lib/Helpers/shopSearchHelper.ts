@@ -1,0 +1,21 @@
+import type {Dealer, Shop} from '../../types/dealer';
+import {wordsOf} from './textHelper';
+
+/** Nobody types the apostrophe in a shop's name. */
+export function shopWords(text: string): string[] {
+  return wordsOf(text.replace(/['’`´]/g, ''));
+}
+
+export function searchTextOf({name, town, city}: Shop): string {
+  return ['', ...new Set(shopWords(`${name} ${town} ${city}`))].join(' ');
+}
+
+/** Each typed word must start a word of the shop's name or town. */
+export function matchesTyped(text: string): (dealer: Dealer) => boolean {
+  // Thai, Chinese and Japanese put no spaces between words.
+  const starts = shopWords(text).map(word =>
+    /[\u0e00-\u0e7f\u3040-\u9fff]/.test(word) ? word : ` ${word}`,
+  );
+  return ({searchText}) =>
+    starts.length > 0 && starts.every(start => searchText.includes(start));
+}
