@@ -1,5 +1,8 @@
 export type DealerRoutes = {
   Dealers: {brandId?: string} | undefined;
-  DealerBrowse: {brandId?: string; country?: string} | undefined;
+  /** Each value opens the next level. */
+  DealerBrowse:
+    | {brandId?: string; country?: string; townId?: string}
+    | undefined;
   DealerDetail: {dealerId: string};
 };
