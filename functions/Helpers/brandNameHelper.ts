@@ -1,9 +1,11 @@
 import {EVERYDAY_NAMES, OTHER_SENSES} from './headlineVocabulary/names';
-import {LAUNCH_VERBS} from './headlineVocabulary/words';
 import {
   findTerms,
   isCapitalised,
   isFiller,
+  isLaunchVerb,
+  isRare,
+  textOf,
   itemsOf,
   keyOf,
   readWords,
@@ -27,11 +29,11 @@ const otherSenses = new Map(
     stemsOf(senses),
   ]),
 );
-const launchVerbs = stemsOf(LAUNCH_VERBS);
+
 const PRESENTS_A_WATCH =
   /\b(introducing|review(ing|ed)?|hands on( with| debut)?|look( at)?|release|unboxing|proposition|new|wts|fs)( the)?$/;
 
-export const speaksOfWatches = (words: Word[]) =>
+const speaksOfWatches = (words: Word[]) =>
   findTerms(words).some(({meanings}) =>
     meanings.some(({kind}) =>
       ['watch', 'complication', 'feature'].includes(kind),
@@ -69,25 +71,29 @@ function isUsedAsBrand(use: Use) {
   if (!after) {
     return /^(by|from)$/.test(before?.folded ?? '') && speaksOfWatches(words);
   }
-  const isVerb = /[^s]s$/.test(after.folded);
-  if (!before && isVerb && launchVerbs.has(after.stem)) {
+  // As in "Sector dial" or "Split-Seconds".
+  if (findTerms(words).some(term => term.start <= end && end < term.end)) {
+    return after.stem === 'watch';
+  }
+  const isSubject =
+    !before && (/[^s]s$/.test(after.folded) || words[end - 1]?.isPossessive);
+  if (isSubject && isLaunchVerb(after)) {
     return true;
   }
-  const leadsAModel = !isFiller(after) && /^[\p{Lu}\d]/u.test(after.written);
-  const opening = words
-    .slice(0, start)
-    .map(word => word.folded)
-    .join(' ');
-  if (leadsAModel && PRESENTS_A_WATCH.test(opening)) {
+  // As in "Singer Ed Sheeran's".
+  const isPerson = words.slice(end, end + 2).some(word => word.isPossessive);
+  const leadsAName =
+    !isPerson && !isFiller(after) && /^[\p{Lu}\d]/u.test(after.written);
+  if (leadsAName && PRESENTS_A_WATCH.test(textOf(words.slice(0, start)))) {
     return true;
   }
-  const isSubject = !before && (isVerb || words[end - 1]?.isPossessive);
-  const [nextTerm] = findTerms(words.slice(end));
-  const namesAModel =
-    leadsAModel &&
-    (!before || before.folded === 'the') &&
-    nextTerm?.start !== 0;
-  return Boolean(isSubject || namesAModel) && speaksOfWatches(words);
+  const opensClause = !before || before.folded === 'the';
+  return (
+    Boolean(
+      (isSubject && !leadsAName) ||
+        (opensClause && leadsAName && isRare(after)),
+    ) && speaksOfWatches(words)
+  );
 }
 
 /** Tells whether a title means the brand by this name, when none of its models settles it. */

@@ -1,6 +1,10 @@
 import {foldText} from '../../lib/Helpers/textHelper';
 import {TERMS, type TermKind} from './headlineVocabulary/terms';
-import {COMMON_WORDS, FILLER_WORDS} from './headlineVocabulary/words';
+import {
+  COMMON_WORDS,
+  FILLER_WORDS,
+  LAUNCH_VERBS,
+} from './headlineVocabulary/words';
 
 export interface Word {
   written: string;
@@ -20,6 +24,7 @@ export interface Phrase<Meaning> {
 }
 
 const WORD = /([\p{L}\p{M}\p{N}]+)(['’]s(?![\p{L}\p{N}]))?/giu;
+const DOT_BETWEEN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/gi;
 const CLAUSE_MARK = /[,:;|!?()[\]–—]|\s-|-\s/;
 const AND = /^(and|et|und)$/;
 const MOST_CHARACTERS = 400;
@@ -35,10 +40,13 @@ const stemOf = (folded: string) =>
         .replace(/(?<=...)our/, 'or')
         .replace(/([^aeiou])\1/g, '$1');
 
-export function readWords(text: string): Word[] {
+export function readWords(title: string): Word[] {
+  const text = title
+    .slice(0, MOST_CHARACTERS)
+    .replace(DOT_BETWEEN_INITIALS, '');
   const words: Word[] = [];
   let end = 0;
-  for (const match of text.slice(0, MOST_CHARACTERS).matchAll(WORD)) {
+  for (const match of text.matchAll(WORD)) {
     const [whole, written = '', possessive] = match;
     const folded = foldText(written);
     if (!AND.test(folded)) {
@@ -60,8 +68,11 @@ export function readWords(text: string): Word[] {
 export const stemsOf = (list: string) =>
   new Set(list.trim().split(/\s+/).map(stemOf));
 
+const launchVerbs = stemsOf(LAUNCH_VERBS);
 const fillerWords = stemsOf(FILLER_WORDS);
 const commonWords = stemsOf(COMMON_WORDS);
+
+export const isLaunchVerb = ({stem}: Word) => launchVerbs.has(stem);
 
 export const isFiller = ({stem}: Word) => fillerWords.has(stem);
 
@@ -71,6 +82,9 @@ export const isRare = (word: Word) =>
 export const itemsOf = (list: string) => list.split(/,\s*/);
 
 export const keyOf = (words: Word[]) => words.map(word => word.folded).join('');
+
+export const textOf = (words: Word[]) =>
+  words.map(word => word.folded).join(' ');
 
 export const isCapitalised = (word: Word) =>
   word.written !== word.written.toLowerCase();

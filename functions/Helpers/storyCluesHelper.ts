@@ -5,25 +5,42 @@ import {
   findTerms,
   isCapitalised,
   isFiller,
+  isLaunchVerb,
+  textOf,
   isRare,
   type Word,
 } from './headlineWordsHelper';
 
 export type ClueKind =
   | TermKind
+  | 'range'
   | 'family'
   | 'reference'
   | 'modelNumber'
   | 'size'
   | 'name'
+  | 'commonName'
   | 'rareWord'
   | 'commonWord';
 
 /** What a headline says besides its brand: each word, term or number, with its kind. */
 export type Clues = Map<string, ClueKind>;
 
-export const isChatter = (words: Word[]) =>
-  CHATTER.test(words.map(word => word.folded).join(' '));
+/** Families so large that several unrelated watches come out in one week. */
+const WIDE_RANGE =
+  /^(Prospex|Presage|Seiko 5|Promaster|Eco-Drive|El Primero|Evolution 9)/;
+
+export const isChatter = (words: Word[]) => CHATTER.test(textOf(words));
+
+export const announces = (words: Word[]) =>
+  words.some(isLaunchVerb) || /\b(new|first look|gets)\b/.test(textOf(words));
+
+function kindOfWord(word: Word, isInName: boolean): ClueKind {
+  if (isRare(word)) {
+    return isInName ? 'name' : 'rareWord';
+  }
+  return isInName ? 'commonName' : 'commonWord';
+}
 
 /** "DW-5600" is also written "DW5600E", so letters are kept only where they tell watches apart: SPB143, 126610LV. */
 function numberClue(word: Word, isInName: boolean): [string, ClueKind] | null {
@@ -75,12 +92,16 @@ export function readClues(words: Word[], mentions: Mention[]): Clues {
       (isInName &&
         !word.startsClause &&
         !isVerb &&
+        term?.kind !== 'watch' &&
         !previous?.isPossessive &&
         !isFiller(word) &&
         (hasDigit || isCapitalised(word)));
 
     if (mention?.family) {
-      clues.set(mention.family, 'family');
+      clues.set(
+        mention.family,
+        WIDE_RANGE.test(mention.family) ? 'range' : 'family',
+      );
     }
     if (hasDigit && (!mention || mention.family)) {
       const continuesNumber =
@@ -98,10 +119,7 @@ export function readClues(words: Word[], mentions: Mention[]): Clues {
     } else if (term && !mention) {
       clues.set(term.term, term.kind);
     } else if (!mention && !isFiller(word) && clues.get(word.stem) !== 'name') {
-      clues.set(
-        word.stem,
-        isInName ? 'name' : isRare(word) ? 'rareWord' : 'commonWord',
-      );
+      clues.set(word.stem, kindOfWord(word, isInName));
     }
   });
   return clues;

@@ -2,7 +2,7 @@ import {DAY} from '../../lib/Helpers/timeHelper';
 import type {Catalogue} from '../../types/catalogue';
 import {mentionFinderFor} from './brandMentionHelper';
 import {isRare, readWords, type Word} from './headlineWordsHelper';
-import {isChatter, readClues} from './storyCluesHelper';
+import {announces, isChatter, readClues} from './storyCluesHelper';
 import {contradict, likeness, type Report} from './storyLikenessHelper';
 
 export const STORY_WINDOW_MS = 4 * DAY;
@@ -120,6 +120,7 @@ export function assignStories(
       clues: readClues(entry.words, findMentions(entry.words)),
       publishedAt: entry.item.publishedAt,
       isThread: entry.item.type === 'forum',
+      isAnnouncement: announces(entry.words),
     });
   // One source seldom reports a story twice, so its two items must be alike themselves.
   const clash = (a: Entry, b: Entry) =>

@@ -7,6 +7,7 @@ export interface Report {
   clues: Clues;
   publishedAt: number;
   isThread: boolean;
+  isAnnouncement: boolean;
 }
 
 /** What it is worth that two headlines share a clue. */
@@ -16,6 +17,9 @@ const WEIGHTS: Record<ClueKind, number> = {
   family: 1.5,
   rareWord: 1.5,
   modelNumber: 1,
+  range: 1,
+  commonName: 1,
+  anniversary: 0.75,
   complication: 0.75,
   business: 0.75,
   size: 0.5,
@@ -43,25 +47,58 @@ const EVERYDAY_BRANDS = new Set([
   'tudor',
 ]);
 
+/** Outside the large Swiss houses, but launching as often. */
+const PROLIFIC_BRANDS = new Set([
+  'a-lange-sohne',
+  'bremont',
+  'bulova',
+  'christopher-ward',
+  'glashutte-original',
+  'h-moser-cie',
+  'jacob-co',
+  'junghans',
+  'nomos',
+  'parmigiani-fleurier',
+  'sinn',
+]);
+
 /** The shared weight that makes two headlines one story. */
 const NEEDED = {
-  noBrand: 3,
+  noBrand: 2.75,
   everydayBrand: 2.5,
   majorBrand: 1.5,
-  smallBrand: 0.5,
+  smallBrand: 1,
 };
 const NEEDED_PER_THREAD = 0.75;
 const SAME_DAYS = {withinMs: 2 * DAY, weight: 0.5};
+const BOTH_ANNOUNCE_WEIGHT = 0.5;
 const LEAST_SHARE_WITHOUT_BRAND = 0.5;
 
-const EXCLUSIVE_KINDS: ClueKind[] = ['family', 'reference', 'modelNumber'];
+const EXCLUSIVE_KINDS: ClueKind[] = ['range', 'reference', 'modelNumber'];
 const VARIANT_KINDS: ClueKind[] = [
   'colour',
   'material',
   'complication',
   'size',
 ];
-const IDENTIFYING_KINDS: ClueKind[] = [...EXCLUSIVE_KINDS, 'name'];
+const IDENTIFYING_KINDS: ClueKind[] = [
+  ...EXCLUSIVE_KINDS,
+  'family',
+  'name',
+  'commonName',
+];
+const VERSION_KINDS: ClueKind[] = [
+  'name',
+  'modelNumber',
+  'complication',
+  'anniversary',
+];
+const WATCH_KINDS: ClueKind[] = [
+  ...IDENTIFYING_KINDS,
+  ...VARIANT_KINDS,
+  'feature',
+  'watch',
+];
 
 const cluesOf = ({clues}: Report, kinds: ClueKind[]) =>
   [...clues].flatMap(([clue, kind]) => (kinds.includes(kind) ? clue : []));
@@ -75,6 +112,10 @@ const states = (report: Report, kinds: ClueKind[]) =>
 
 const differIn = (a: Report, b: Report, kinds: ClueKind[]) =>
   states(a, kinds) && states(b, kinds) && !shares(a, b, kinds);
+
+const eachAdds = (a: Report, b: Report, kinds: ClueKind[]) =>
+  cluesOf(a, kinds).some(clue => !b.clues.has(clue)) &&
+  cluesOf(b, kinds).some(clue => !a.clues.has(clue));
 
 const sharedBrands = (a: Report, b: Report) =>
   a.brands.filter(brand => b.brands.includes(brand));
@@ -95,7 +136,9 @@ export function contradict(a: Report, b: Report) {
       b.brands.length > 0 &&
       sharedBrands(a, b).length === 0) ||
     EXCLUSIVE_KINDS.some(kind => differIn(a, b, [kind])) ||
-    differIn(a, b, IDENTIFYING_KINDS) ||
+    eachAdds(a, b, ['family']) ||
+    (eachAdds(a, b, [...VERSION_KINDS, 'commonName']) &&
+      !shares(a, b, [...VERSION_KINDS, 'reference', 'rareWord'])) ||
     // Reports of one launch often pick out different versions of it.
     (!shares(a, b, ['reference', 'name']) &&
       [...VARIANT_KINDS, 'name' as const].some(kind => differIn(a, b, [kind])))
@@ -106,7 +149,9 @@ function neededFor({id, category}: Brand) {
   if (EVERYDAY_BRANDS.has(id)) {
     return NEEDED.everydayBrand;
   }
-  return category === 'swissMajor' ? NEEDED.majorBrand : NEEDED.smallBrand;
+  return category === 'swissMajor' || PROLIFIC_BRANDS.has(id)
+    ? NEEDED.majorBrand
+    : NEEDED.smallBrand;
 }
 
 /** By how much two headlines pass for one story: zero or more if they do. */
@@ -123,14 +168,25 @@ export function likeness(a: Report, b: Report): number {
     );
   }
   const needed = Math.min(...brands.map(neededFor));
-  // Launches come out together under embargo; a brand's other news is no launch.
+  if (shares(a, b, ['business'])) {
+    return evidence - Math.min(needed, NEEDED.majorBrand);
+  }
   if (
-    !shares(a, b, ['business']) &&
-    (states(a, ['business']) || states(b, ['business']))
+    [a, b].some(
+      report => states(report, ['business']) || !states(report, WATCH_KINDS),
+    )
   ) {
     return evidence - Math.max(needed, NEEDED.majorBrand);
   }
+  // Each may describe its own side of one watch, so a third headline can still join them.
+  if (differIn(a, b, IDENTIFYING_KINDS)) {
+    return -Infinity;
+  }
+  // Launches come out together, under embargo.
   const isSameDays =
     Math.abs(a.publishedAt - b.publishedAt) <= SAME_DAYS.withinMs;
-  return evidence + (isSameDays ? SAME_DAYS.weight : 0) - needed;
+  const timing =
+    SAME_DAYS.weight +
+    (a.isAnnouncement && b.isAnnouncement ? BOTH_ANNOUNCE_WEIGHT : 0);
+  return evidence + (isSameDays ? timing : 0) - needed;
 }

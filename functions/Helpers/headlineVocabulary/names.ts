@@ -14,7 +14,8 @@ export const OTHER_SENSES: Record<string, string> = {
   'Gérald Genta': 'designed designer inspired',
   GS: 'bmw lexus',
   Hamilton: `lewis alexander linda george laird musical broadway ontario island
-    verstappen ferrari mercedes prix f1 jewelers inches county`,
+    verstappen ferrari mercedes prix f1 jewelers inches county monaco
+    silverstone podium`,
   Hermès: 'birkin handbag scarf parcel god',
   Heuer: 'jack',
   Lange: 'jessica dorothea',
