@@ -12,7 +12,7 @@ import {
 
 type ValueOf<Kind> = Extract<Term, {kind: Kind}>['value'];
 
-const YEAR = /^(?:bj|\d\d?\.(?:\d\d?\.)?)?((?:19[2-9]|20[0-3])\d)$/;
+const NOUN_FIRST_LANGUAGES: Term['language'][] = ['fr', 'it', 'es'];
 const LAST_REVIVED_YEAR = 1979;
 
 const isService = (term?: Term) =>
@@ -37,6 +37,8 @@ function sole<Value>(values: Set<Value>): Value | null {
   return values.size === 1 ? first : null;
 }
 
+const comesFirst = (noun: Term) => NOUN_FIRST_LANGUAGES.includes(noun.language);
+
 const nextListed = (terms: Term[], at: number, reach: number) =>
   findNear(
     terms,
@@ -47,24 +49,27 @@ const nextListed = (terms: Term[], at: number, reach: number) =>
 
 /** The component that a colour or material describes: "blue Roman dial", "cadran bleu". */
 function describedAt(terms: Term[], at: number, reach: number) {
-  const next = nextListed(terms, at, reach);
-  if (isComponent(next)) {
-    return next?.value;
-  }
   const before = termAt(terms, at - 1);
-  const isTaken = isLook(termAt(terms, at - 2));
-  return isComponent(before) && !isTaken ? before?.value : undefined;
+  if (before && isComponent(before) && comesFirst(before)) {
+    return before.value;
+  }
+  const next = nextListed(terms, at, reach);
+  if (next && isComponent(next) && !comesFirst(next)) {
+    return next.value;
+  }
+  return isComponent(before) && !isLook(termAt(terms, at - 2))
+    ? before?.value
+    : undefined;
 }
 
 function readCondition(terms: Term[]) {
   // "New strap" and "new service" are said of a used watch.
-  const said = valuesOf(
-    terms,
-    'condition',
-    at =>
-      terms[at]?.value !== 'new' ||
-      !(isComponent(terms[at + 1]) || isService(terms[at + 1])),
-  );
+  const said = valuesOf(terms, 'condition', at => {
+    const noun = terms[terms[at + 1]?.kind === 'strapType' ? at + 2 : at + 1];
+    return (
+      terms[at]?.value !== 'new' || !(isComponent(noun) || isService(noun))
+    );
+  });
   return (
     (['parts', 'unworn', 'preOwned', 'new'] as const).find(condition =>
       said.has(condition),
@@ -99,11 +104,8 @@ function readCaseMaterial(terms: Term[]) {
     terms,
     'material',
     at =>
-      terms[at + 1]?.value === 'case' ||
-      !(
-        isComponent(terms[at + 1]) ||
-        nextListed(terms, at, 2)?.value === 'bezel'
-      ),
+      (describedAt(terms, at, 1) ?? 'case') === 'case' &&
+      describedAt(terms, at, 2) !== 'bezel',
   );
   if (said.has('plated')) {
     return null;
@@ -137,20 +139,28 @@ function readMovement(terms: Term[]) {
   return said.has('springDrive') ? 'springDrive' : sole(said);
 }
 
-function readYear(terms: Term[]) {
+function readYear(title: string, terms: Term[]) {
   const isRevival = terms.some(term => term.value === 'ofDesign');
   const years = new Set<number>();
   terms.forEach((term, at) => {
-    const year = term.value === 'number' && Number(YEAR.exec(term.text)?.[1]);
+    const year = term.value === 'year' && Number(term.text.slice(-4));
     if (!year || (isRevival && year <= LAST_REVIVED_YEAR)) {
       return;
     }
-    const before = termAt(terms, at - 1)?.value;
-    const cue = findNear(terms, at, -3, ({text}) => !/^\d\d?$/.test(text));
+    const before = termAt(terms, at - 1);
+    const cue = findNear(
+      terms,
+      at,
+      -3,
+      ({text}) => !/^(?:\d\d?|in)$/.test(text),
+    );
     const isDecade = year % 10 === 0 && terms[at + 1]?.text === 's';
     const isOtherNumber =
-      before === 'ofNumbering' ||
-      before === 'calibre' ||
+      before?.value === 'ofNumbering' ||
+      before?.value === 'calibre' ||
+      (before?.value === 'word' &&
+        before.text.length <= 3 &&
+        title.includes(`${before.text}-${year}`)) ||
       terms[at + 1]?.value === 'ofCount';
     const isOtherDate = cue?.value === 'ofEvent' || isService(cue);
     if (!isDecade && !isOtherNumber && !isOtherDate) {
@@ -186,7 +196,8 @@ function readBoxPapers(terms: Term[]) {
 
 /** What a title says outright. Nothing is inferred from the model or the reference. */
 export function readAttributes(title: string): ListingAttributes {
-  const terms = readTerms(foldTitle(title));
+  const text = foldTitle(title);
+  const terms = readTerms(text);
   return {
     condition: readCondition(terms),
     dialColour: sole(
@@ -195,7 +206,7 @@ export function readAttributes(title: string): ListingAttributes {
     bracelet: readBracelet(terms),
     caseMaterial: readCaseMaterial(terms),
     movement: readMovement(terms),
-    year: readYear(terms),
+    year: readYear(text, terms),
     boxPapers: readBoxPapers(terms),
   };
 }

@@ -26,15 +26,9 @@ interface Reading {
 const STRAP_WIDTH = /(?<![\d.,])(?:1[2-9]|2[0-2]) ?mm/;
 const PART_NUMBER =
   /^#\w|\b[a-z]?\d\d-(?!(?:19|20)\d\d\b)\d{3,5}(?:-\d+|-?[a-z])?\b/;
-const YEAR = /^(?:19[2-9]|20[0-3])\d$/;
-const MODEL_NUMBER = /^(?!(?:19\d|20\d|\d00)\ds?$|[\d.]+(?:mm?|ft)$).*\d{3}/;
 const PLAIN_REFERENCE = /^\d{4,6}(?=[a-z]{0,4}$)/;
-const LATIN = /^[a-z-]/;
 
-const isModelNumber = (term?: Term) =>
-  term?.value === 'number' &&
-  term.text.length > 3 &&
-  MODEL_NUMBER.test(term.text);
+const isModelNumber = (term?: Term) => term?.value === 'modelNumber';
 
 const saysFor = ({value}: Term) => value === 'for' || value === 'fits';
 
@@ -108,29 +102,31 @@ function opensTitle({terms, mentions}: Reading) {
   if (!first) {
     return 0;
   }
+  const isJapanese = first.term.language === 'ja';
   // Japanese shops put their own words before a title that they import.
-  const isLatin = LATIN.test(first.term.text);
   const leadIn = terms
     .slice(0, first.at)
     .filter(
-      ({kind, value, text}) =>
+      ({kind, value, language}) =>
         (kind === 'unlisted' || kind === 'idiom' || value === 'ofDesign') &&
-        (!isLatin || /^\w/.test(text)),
+        (isJapanese || language !== 'ja'),
     );
   if (leadIn.length > 2 || leadIn.some(isModelNumber)) {
     return 0;
   }
-  return (leadIn.length < 2 ? 3 : 2) - (isLook(first.before) ? 2 : 0);
+  // One unlisted Japanese term may hold any number of words.
+  const points = isJapanese ? 1 : leadIn.length < 2 ? 3 : 2;
+  return Math.max(0, points - (isLook(first.before) ? 2 : 0));
 }
 
-/** "126610LN bezel". Japanese titles are lists of keywords, whose order says nothing. */
-function followsReference({mentions}: Reading) {
+/** "126610LN bezel", "watch case". In a Japanese list of keywords, order says nothing. */
+function followsWatch({mentions}: Reading) {
   return mentions.some(
     ({term, before, after}) =>
-      isModelNumber(before) &&
+      (isModelNumber(before) || before?.value === 'watch') &&
       term.kind !== 'strapType' &&
       !isLook(after) &&
-      LATIN.test(term.text),
+      term.language !== 'ja',
   )
     ? 2
     : 0;
@@ -157,14 +153,17 @@ function strapWidth({text, mentions}: Reading) {
 
 /** A part lists every reference that it fits. */
 function severalReferences({terms}: Reading) {
-  const references = terms
-    .filter(
-      (term, at) =>
-        isModelNumber(term) && termAt(terms, at - 1)?.value !== 'calibre',
-    )
-    .map(({text}) => PLAIN_REFERENCE.exec(text)?.[0])
-    .filter((number, at, all) => number && all.indexOf(number) === at);
-  return Math.min(4, 2 * Math.max(0, references.length - 1));
+  const numbers = terms.filter(
+    (term, at) =>
+      isModelNumber(term) && termAt(terms, at - 1)?.value !== 'calibre',
+  );
+  if (numbers.length < 2) {
+    return 0;
+  }
+  const references = new Set(
+    numbers.flatMap(({text}) => PLAIN_REFERENCE.exec(text) ?? []),
+  );
+  return Math.min(4, 2 * Math.max(0, references.size - 1));
 }
 
 function partsTradeWords({text, terms, mentions}: Reading) {
@@ -181,7 +180,7 @@ const PART_SIGNS = [
   soldAlone,
   rarityOfPiece,
   opensTitle,
-  followsReference,
+  followsWatch,
   namedTwice,
   strapWidth,
   severalReferences,
@@ -209,6 +208,6 @@ export function pointsForWatch({terms: all}: Reading): number {
       2 +
     Number(hasKind('movementType')) * (has(terms, 'movement') ? 1 : 2) +
     Number(has(terms, 'wearing') || has(terms, 'serviced')) +
-    Number(terms.some(({text}) => YEAR.test(text)))
+    Number(has(terms, 'year'))
   );
 }

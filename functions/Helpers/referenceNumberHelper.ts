@@ -1,5 +1,5 @@
 import {foldText} from '../../lib/Helpers/textHelper';
-import {phrasesOf, type Wordings} from './lexiconHelper';
+import {listTerms, type Wordings} from './lexiconHelper';
 import {AFTER_OTHER_NUMBER, BEFORE_OTHER_NUMBER} from './ListingWords/numbers';
 
 /** How a brand's references are written, as parts of regular expressions. */
@@ -40,17 +40,26 @@ const GAP = '[ ./_–‐−-]{0,3}';
 const LONG_NUMBER = 6;
 
 // A whole word may be run together with the number, as a code may not.
-const START = '(?<![a-z\\d]|\\d\\.)(?:r[ei]f|[a-z]{5,})?';
+const START = '(?:(?<![a-z\\d]|\\d\\.)|(?<=\\br[ei]f|[a-z]{5}))';
 const END = '(?=[a-z]{5}|(?![a-z\\d]|(?<=\\d)\\.\\d))';
 
 const anyPhrase = (wordings: Wordings) =>
-  Object.values(wordings).flatMap(phrasesOf).join('|');
-const OTHER_NUMBER_BEFORE = new RegExp(
-  `(?:[$€£¥]|\\b(?:${anyPhrase(BEFORE_OTHER_NUMBER)})[ .:]+)$`,
+  listTerms({wordings})
+    .map(({text}) => text)
+    .join('|');
+const CLEAR_BEFORE = new RegExp(
+  `${START}(?<![$€£¥]|\\b(?:${anyPhrase(BEFORE_OTHER_NUMBER)})[ .:]*)`,
+  'y',
 );
-const OTHER_NUMBER_AFTER = new RegExp(
-  `^(?:€|[ -]?(?:${anyPhrase(AFTER_OTHER_NUMBER)}))(?![a-z\\d])`,
+const CLEAR_AFTER = new RegExp(
+  `(?!(?:€|[ -]?(?:${anyPhrase(AFTER_OTHER_NUMBER)}))(?![a-z\\d]))`,
+  'y',
 );
+
+function holdsAt(pattern: RegExp, text: string, position: number) {
+  pattern.lastIndex = position;
+  return pattern.test(text);
+}
 
 /** The number without the parts that sellers may leave off. */
 export function coreOf(refNumber: string, brandId: string): string {
@@ -81,19 +90,18 @@ export function createReferenceFinder(cores: string[], brandId: string) {
   const spellings = cores.map(spell).filter(Boolean).join('|') || '(?!)';
   const noVariant = variant ? `(?!${GAP}(?:${variant})(?![a-z]))` : '';
   const pattern = new RegExp(
-    `${START}(?:${prefix})?(?:${spellings})${noVariant}(?:${suffix})?${END}`,
+    `(?:${prefix})?(?:${spellings})${noVariant}(?:${suffix})?${END}`,
     'g',
   );
   return (text: string): {start: number; end: number} | null => {
     pattern.lastIndex = 0;
     for (let found; (found = pattern.exec(text)); ) {
-      const before = text.slice(0, found.index);
-      const after = text.slice(pattern.lastIndex);
+      const [start, end] = [found.index, pattern.lastIndex];
       if (
-        !OTHER_NUMBER_BEFORE.test(before) &&
-        !OTHER_NUMBER_AFTER.test(after)
+        holdsAt(CLEAR_BEFORE, text, start) &&
+        holdsAt(CLEAR_AFTER, text, end)
       ) {
-        return {start: found.index, end: pattern.lastIndex};
+        return {start, end};
       }
     }
     return null;

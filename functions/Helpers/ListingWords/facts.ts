@@ -10,7 +10,8 @@ export const MOVEMENT_TYPES = {
     ja: '自動巻, オートマティック, オートマチック',
   },
   manual: {
-    en: `manual, hand wound, handwound, hand wind, handwind, hand winding,
+    en: `manual, manual wind, manual winding,
+      hand wound, handwound, hand wind, handwind, hand winding,
       handwinding, manually wound`,
     de: 'handaufzug',
     fr: 'remontage manuel',

@@ -29,7 +29,7 @@ export const GRAMMAR = {
     ja: 'なし, 無し, 欠品',
   },
   for: {
-    en: 'for',
+    en: 'for, taken from, removed from',
     de: 'für, fuer',
     fr: 'pour',
     it: 'per',
@@ -57,9 +57,9 @@ export const GRAMMAR = {
 /** Names and idioms that hold a listed word without meaning it. */
 export const IDIOMS = {
   name: {
-    en: `tag heuer, heuer link, big crown, crown guard, crown guards,
+    en: `tag heuer, tag heuer link, big crown, crown guard, crown guards,
       golden bridge, mobile link, black bay, black seal, white birch,
-      red sub, new york, glass box`,
+      red sub, new york, glass box, glassbox, 1815, 1858, 1908`,
     de: 'glashütte original',
     fr: 'pour le mérite',
     ja: `コマンダー, コマンド, ブラックベイ, ブラックシール, 白樺, 銀座, 青山, アルベルト,
@@ -69,7 +69,8 @@ export const IDIOMS = {
     en: `swiss only, only swiss, time only, left hand, three hand, three hands,
       3 hand, 3 hands, two hand, 2 hand, screw down, screw back, full links,
       all links, full link, solid end links, solid link, solid links,
-      new style, new model, new generation, new buckle, new clasp, most wanted,
+      new style, new model, new generation, new buckle, new clasp, new battery,
+      most wanted,
       vintage inspired, retro inspired, copy of, invoice copy, receipt copy,
       papers copy, a lot of, no date, non date, no holes, no hole, in stock,
       in house, chapter ring, gas tube, open balance, o clock,
