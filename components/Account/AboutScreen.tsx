@@ -3,12 +3,14 @@ import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../lib/Services/runtimeService';
 import {showToast} from '../../lib/Services/toastService';
+import {MARKET_SOURCES} from '../../types/listing';
 import type {ScreenProps} from '../../types/navigation';
 import {RowGroup} from '../Common/Card';
 import {ListRow} from '../Common/ListRow';
 import {LogoHeading} from '../Common/LogoHeading';
 import {Page} from '../Common/Page';
 import {Section} from '../Common/Section';
+import {MarketCredits} from '../Modals/MarketCredits';
 
 const POLICIES = ['privacy', 'terms', 'deletion'] as const;
 
@@ -51,6 +53,7 @@ export const AboutScreen = ({navigation}: ScreenProps<'About'>) => {
           ))}
         </RowGroup>
       </Section>
+      <MarketCredits sources={MARKET_SOURCES} />
     </Page>
   );
 };

@@ -2,6 +2,7 @@ import type {ServerContext} from '../../functions/context';
 import {loadCatalogue} from '../../functions/Services/catalogueService';
 import type {BackendOptions} from '../backend/options';
 import {loadSampleDealers} from './dealers';
+import {loadSampleFinderHistory} from './finder';
 import {loadTestLogins} from './members';
 import {loadSampleNews} from './news';
 import {loadSamplePrices} from './prices';
@@ -17,5 +18,6 @@ export async function loadSamples(
     loadSamplePrices(context, options),
     loadSampleDealers(context),
     loadSamplePosts(context),
+    loadSampleFinderHistory(context),
   ]);
 }
