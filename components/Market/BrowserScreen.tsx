@@ -2,21 +2,36 @@ import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpF
 import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useRuntime} from '../../lib/Services/runtimeService';
 import {showFailure} from '../../lib/Services/toastService';
+import {TOUCH_TARGET} from '../../styles/tokens';
 import type {ScreenProps} from '../../types/navigation';
+import {AppText} from '../Common/AppText';
 import {IconButton} from '../Common/IconButton';
 import {WebPageView} from '../Modals/WebPageView';
+
+// Listing titles are long, and would run under the header's three buttons.
+const BUTTONS_WIDTH = 4 * TOUCH_TARGET;
 
 export const BrowserScreen = ({navigation, route}: ScreenProps<'Browser'>) => {
   const {url, title} = route.params;
   const {t} = useTranslation(['market', 'common']);
+  const {width} = useWindowDimensions();
   const {links, share} = useRuntime();
 
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
+      headerTitle: () => (
+        <AppText
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          style={{maxWidth: width - BUTTONS_WIDTH}}>
+          {title}
+        </AppText>
+      ),
       headerRight: () => (
         <View style={styles.actions}>
           <IconButton
@@ -34,7 +49,7 @@ export const BrowserScreen = ({navigation, route}: ScreenProps<'Browser'>) => {
         </View>
       ),
     });
-  }, [links, navigation, share, t, title, url]);
+  }, [links, navigation, share, t, title, url, width]);
 
   return <WebPageView url={url} />;
 };

@@ -25,6 +25,7 @@ import {MarketCredits} from '../Modals/MarketCredits';
 import {ResultNotes} from './ResultNotes';
 
 const SCREENFUL = 8;
+const LONG_LIST = 40;
 
 interface MarketResultsProps {
   text: string;
@@ -60,6 +61,14 @@ export const MarketResults = ({
   if (!results) {
     return <LoadState query={query} />;
   }
+
+  const credits = (
+    <View style={styles.credits}>
+      <MarketCredits sources={results.listings.map(({source}) => source)} />
+    </View>
+  );
+  // Few reach the end of a long list, and the marketplaces' notices must be seen.
+  const earlyCreditsAt = results.listings.length > LONG_LIST ? SCREENFUL : -1;
 
   const renderEmpty = () => {
     if (query.isFetching || goesOnUnasked) {
@@ -98,15 +107,23 @@ export const MarketResults = ({
       ref={list}
       data={results.listings}
       keyExtractor={listing => listing.id}
-      renderItem={({item}) => (
-        <ListingRow
-          listing={item}
-          price={showPrice(item.price)}
-          hasAge={sort === 'newest'}
-          onPress={() =>
-            navigation.navigate('Browser', {url: item.url, title: item.title})
-          }
-        />
+      renderItem={({item, index}) => (
+        <>
+          <ListingRow
+            listing={item}
+            price={showPrice(item.price)}
+            hasAge={sort === 'newest'}
+            onPress={() =>
+              navigation.navigate('Browser', {url: item.url, title: item.title})
+            }
+          />
+          {index === earlyCreditsAt && (
+            <>
+              <Divider />
+              {credits}
+            </>
+          )}
+        </>
       )}
       ItemSeparatorComponent={Divider}
       keyboardDismissMode="on-drag"
@@ -127,7 +144,7 @@ export const MarketResults = ({
       }
       ListEmptyComponent={renderEmpty()}
       ListFooterComponent={
-        <View style={styles.footer}>
+        <>
           {canGoOn ? (
             <Button
               kind="quiet"
@@ -137,13 +154,13 @@ export const MarketResults = ({
           ) : (
             <ListFooter query={query} />
           )}
-          <MarketCredits sources={results.listings.map(({source}) => source)} />
-        </View>
+          {credits}
+        </>
       }
     />
   );
 };
 
 const styles = StyleSheet.create({
-  footer: {padding: space.lg, paddingTop: 0},
+  credits: {padding: space.lg},
 });

@@ -26,7 +26,7 @@ const SOURCE_ICONS = {ebay: faGlobe, etsy: faGem, rakuten: faStore};
 const CLASSICS = [
   'rolex-126610ln',
   'omega-310-30-42-50-01-002',
-  'cartier-wssa0018',
+  'cartier-wsta0041',
   'tudor-79030n',
   'seiko-spb121',
 ];

@@ -50,6 +50,20 @@ const JAPANESE_SELLER = {city: 'Tokyo', country: 'JP', currency: 'JPY'};
 const WATCHES_A_REFERENCE = {ebay: 13, etsy: 4, rakuten: 7};
 const CONDITION_PREMIUMS = {new: 1.08, unworn: 1.04, preOwned: 0.98};
 
+/** A round price, which makes a conversion easy to check by eye. */
+const ROUND_PRICED: StockItem = {
+  source: 'ebay',
+  title: 'Atelier Sample Meridian, Silver Dial, Manual Wind',
+  tags: '',
+  price: {amount: 10000, currency: 'USD'},
+  shippingUsd: 0,
+  isAuction: false,
+  form: {condition: 'new', dialColour: 'silver', movement: 'manual'},
+  place: {city: 'Boston', country: 'US'},
+  listedAt: Date.now() - DAY,
+  look: {dial: 'silver', kind: 'dress'},
+};
+
 /** What the sample listings of a reference centre on. */
 export function samplePriceUsd({priceBandUsd: {low, high}}: Reference): number {
   return Number(Math.sqrt(low * high).toPrecision(3));
@@ -120,9 +134,10 @@ export function createSampleStock({
   references,
 }: Catalogue = bundledCatalogue): StockItem[] {
   const brandNames = new Map(brands.map(({id, name}) => [id, name]));
-  return references.flatMap(reference =>
+  const stock = references.flatMap(reference =>
     MARKET_SOURCES.flatMap(source =>
       stockOf(reference, brandNames.get(reference.brandId) ?? '', source),
     ),
   );
+  return [...stock, ROUND_PRICED];
 }

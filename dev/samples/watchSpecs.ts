@@ -5,7 +5,6 @@ import {
   CASE_MATERIALS,
   MOVEMENTS,
 } from '../../types/listingAttributes';
-import type {DialLook} from './dialPicture';
 
 const DIALS = ['black', 'blue', 'white', 'silver', 'grey', 'green'] as const;
 
@@ -99,7 +98,8 @@ export function sampleSpecsOf({refNumber}: Reference) {
   };
   const waterResistanceM = Number(words[1]);
   const hasTurningBezel = waterResistanceM >= 200 || words.includes('gmt');
-  const look: DialLook = {
+  const look = {
+    metal: named(['steel', 'yellowGold', 'roseGold'] as const),
     dial: form.dialColour,
     hasBracelet: form.bracelet === 'metal',
     kind: named([hasTurningBezel ? 'diver' : 'dress', 'chronograph'] as const),

@@ -52,8 +52,13 @@ export function rangeToAsk(
     return OPEN_RANGE;
   }
   return {
-    min: wanted.min && Math.floor(wanted.min * rate * (1 - RATE_SLACK)),
-    max: wanted.max && Math.ceil(wanted.max * rate * (1 + RATE_SLACK)),
+    min:
+      wanted.min &&
+      Math.floor(Math.max(wanted.min - 0.5, 0) * rate * (1 - RATE_SLACK)),
+    max:
+      wanted.max === null
+        ? null
+        : Math.ceil((wanted.max + 0.5) * rate * (1 + RATE_SLACK)),
   };
 }
 

@@ -11,9 +11,10 @@ const FEWEST = 3;
 const MOST = 6;
 
 const MARKDOWN_LINK = /!?\[([^\]]*)\]\([^)]*\)/g;
+const ASIDE = /(?<= )\([^()]*\)/g;
 const TAG = /<\/?[a-z][^>]*>/gi;
 const ADDRESS =
-  /\b(?:[a-z][a-z\d+.-]*:\/\/|www\.|mailto:|tel:)\S+|(?:[\w+.-]+@)?(?:[a-z\d-]*[a-z][a-z\d-]*\.)+(?<![\s.][a-z]\.|^[a-z]\.)[a-z]{2,}\b(?:[/?#]\S*)?/gi;
+  /\b(?:[a-z][a-z\d+.-]*:\/\/|www\.|mailto:|tel:)\S+|(?:[\w+.-]+@)?(?:[a-z\d-]*[a-z][a-z\d-]*\.)+[a-z]{2,}\b(?:[/?#]\S*)?/gi;
 
 /** Initials (F.P.Journe) and references (15500ST.OO.1220ST.01) only look like host names. */
 const isAddress = (found: string) =>
@@ -25,8 +26,10 @@ export function withoutLinks(text: string): string {
     .normalize('NFKC')
     .replace(MARKDOWN_LINK, '$1')
     .replace(TAG, ' ')
+    .replace(ASIDE, aside =>
+      aside.match(ADDRESS)?.some(isAddress) ? '' : aside,
+    )
     .replace(ADDRESS, found => (isAddress(found) ? '' : found))
-    .replace(/\(\s*\)?(?=\s|[.,]|$)/g, '')
     .replace(/\s+/g, ' ')
     .replace(/ ([.,])(?!\d)/g, '$1')
     .trim();
@@ -41,7 +44,9 @@ const {shape} = watchSpecsSchema;
 const pickSchema = z.object({
   brand: z.string(),
   model: prose(120),
-  refNumber: prose(40).pipe(z.string().regex(/[a-z\d]/i)),
+  refNumber: prose(40)
+    .transform(text => text.replace(/^ref(erence)?\b[.:]? */i, ''))
+    .pipe(z.string().regex(/[a-z\d]/i)),
   reason: prose(800),
   caseSizeMm: shape.caseSizeMm.catch(null),
   waterResistanceM: shape.waterResistanceM.catch(null),
@@ -86,7 +91,7 @@ export function readRecommendations(
       recommendations.set(key, {
         brandId: brand.id,
         referenceName: hasBrand ? pick.model : `${brand.name} ${pick.model}`,
-        refNumber: pick.refNumber.replace(/^ref(erence)?\b[.:]? */i, ''),
+        refNumber: pick.refNumber,
         specs: watchSpecsSchema.parse(pick),
         reason: pick.reason,
       });
