@@ -72,7 +72,7 @@ export interface LikeTap {
 export const setLikeCall = {
   name: 'setLike',
   input: z.object({postId: postIdSchema, isLiked: z.boolean()}),
-  output: z.null(),
+  output: z.object({hasChanged: z.boolean()}),
 };
 
 export const deletePostCall = {

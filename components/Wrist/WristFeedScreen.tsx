@@ -3,16 +3,21 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faStar} from '@fortawesome/free-solid-svg-icons/faStar';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCatalogue} from '../../lib/Services/catalogueService';
 import {useMemberGate} from '../../lib/Services/gateService';
 import {useLastPublishedAt} from '../../lib/Services/ownPostsService';
 import {useRuntime} from '../../lib/Services/runtimeService';
 import {useMember} from '../../lib/Services/sessionService';
-import {useWatchedBrandIds} from '../../lib/Services/watchlistService';
+import {
+  useWatchedBrandIds,
+  useWatchlist,
+} from '../../lib/Services/watchlistService';
 import {makeStyles} from '../../styles/theme';
 import {radius, space} from '../../styles/tokens';
 import type {TabProps} from '../../types/navigation';
 import {EmptyState} from '../Common/EmptyState';
 import {Icon} from '../Common/Icon';
+import {LoadState} from '../Common/LoadState';
 import {Segments} from '../Common/Segments';
 import {SignInPrompt} from '../Common/SignInPrompt';
 import {Tappable} from '../Common/Tappable';
@@ -26,6 +31,8 @@ export const WristFeedScreen = ({navigation}: TabProps<'Wrist'>) => {
   const {media} = useRuntime();
   const member = useMember();
   const withMember = useMemberGate();
+  const watchlist = useWatchlist();
+  const catalogue = useCatalogue();
   const brandIds = useWatchedBrandIds();
   const lastPublishedAt = useLastPublishedAt();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('latest');
@@ -64,6 +71,9 @@ export const WristFeedScreen = ({navigation}: TabProps<'Wrist'>) => {
     }
     if (!member) {
       return <SignInPrompt />;
+    }
+    if (!watchlist.data || !catalogue.data) {
+      return <LoadState query={watchlist.data ? catalogue : watchlist} />;
     }
     return brandIds.length > 0 ? (
       <PostFeed

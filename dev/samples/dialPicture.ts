@@ -14,14 +14,12 @@ export const DIAL_PAINTS = {
   salmon: '#e6a88c',
 };
 const LIGHT_DIALS = [DIAL_PAINTS.white, DIAL_PAINTS.silver, DIAL_PAINTS.salmon];
-const STEEL = ['#f4f6f8', '#7f8894'];
-const METALS = [
-  STEEL,
-  STEEL,
-  STEEL,
-  ['#f8e3a6', '#a57b28'],
-  ['#f6d2bb', '#a8694a'],
-];
+const METALS = {
+  steel: ['#f4f6f8', '#7f8894'],
+  yellowGold: ['#f8e3a6', '#a57b28'],
+  roseGold: ['#f6d2bb', '#a8694a'],
+};
+const MOSTLY_STEEL = [METALS.steel, METALS.steel, ...Object.values(METALS)];
 const GROUNDS = [
   ['#d9dee5', '#9aa5b4'],
   ['#33455c', '#121a26'],
@@ -35,6 +33,7 @@ const LEATHERS = ['#5b3520', '#1b1d22', '#96602f', '#22334f', '#46502f'];
 export interface DialLook {
   dial?: keyof typeof DIAL_PAINTS;
   kind?: 'diver' | 'chronograph' | 'dress';
+  metal?: keyof typeof METALS;
   hasBracelet?: boolean;
   isOnWrist?: boolean;
 }
@@ -129,7 +128,7 @@ export function drawDialPicture(
 
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="-100 -100 200 200">
     <linearGradient id="metal" x2="1" y2="1">${stops(
-      pick(METALS),
+      look.metal ? METALS[look.metal] : pick(MOSTLY_STEEL),
     )}</linearGradient>
     <radialGradient id="ground" gradientUnits="userSpaceOnUse" cx="-40" cy="-50" r="260">${stops(
       pick(GROUNDS),

@@ -89,7 +89,13 @@ async function addLikes(
 async function loadShot(context: ServerContext, uid: string, shot: Shot) {
   const [brandId, model, kind, dial, caption = null, reports = []] = shot;
   const rank = SHOTS.indexOf(shot);
-  const look = {kind, dial, isOnWrist: true, hasBracelet: kind === 'diver'};
+  const look: DialLook = {
+    kind,
+    dial,
+    metal: 'steel',
+    isOnWrist: true,
+    hasBracelet: kind === 'diver',
+  };
   const postId = await createSamplePost(
     context,
     uid,

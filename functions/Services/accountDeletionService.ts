@@ -99,7 +99,7 @@ export const deleteAccount = defineCallable(
 
 export const sweepDeletedAccounts: Job = {
   name: 'sweepDeletedAccounts',
-  schedule: 'every 30 minutes',
+  schedule: '*/30 * * * *',
   async run(context) {
     const startedAt = context.now();
     const unswept = await context.db

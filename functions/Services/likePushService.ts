@@ -86,7 +86,7 @@ export async function announceLikes(context: ServerContext, postId: string) {
 
 export const sendLikePushes: Job = {
   name: 'sendLikePushes',
-  schedule: 'every 5 minutes',
+  schedule: '*/5 * * * *',
   async run(context) {
     const due = await context.db
       .collection('likes')

@@ -34,6 +34,7 @@ async function addLike(context: ServerContext, postId: string, uid: string) {
       console.error(`A like waits for the next push: ${error.message}`),
     );
   }
+  return isNew;
 }
 
 export function removeLike({db}: ServerContext, postId: string, uid: string) {
@@ -50,7 +51,7 @@ export const setLike = defineCallable(
   setLikeCall,
   async (context, caller, {postId, isLiked}) => {
     const {uid} = await requireUnbanned(context, caller);
-    await (isLiked ? addLike : removeLike)(context, postId, uid);
-    return null;
+    const change = isLiked ? addLike : removeLike;
+    return {hasChanged: await change(context, postId, uid)};
   },
 );

@@ -61,7 +61,7 @@ export const reservePhoto = defineCallable(
 /** Removes uploads that never became a post or an avatar, and finishes deletions that were cut short. */
 export const sweepPhotos: Job = {
   name: 'sweepPhotos',
-  schedule: 'every 60 minutes',
+  schedule: '40 * * * *',
   async run(context) {
     const due = await context.db
       .collection('photos')

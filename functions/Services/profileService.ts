@@ -2,7 +2,8 @@ import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {createProfileCall, renameProfileCall} from '../../types/account';
 import {Failure} from '../../types/failure';
 import {defineCallable} from '../context';
-import {handlePath, requireMember} from './standingService';
+import {requireUnbanned} from './banService';
+import {handlePath} from './standingService';
 
 async function claimHandle(
   db: Firestore,
@@ -62,7 +63,7 @@ export const renameProfile = defineCallable(
   renameProfileCall,
   async (context, caller, {handle}) => {
     const {db} = context;
-    const {uid} = await requireMember(context, caller);
+    const {uid} = await requireUnbanned(context, caller);
     await db.runTransaction(async transaction => {
       const profile = await transaction.get(db.doc(`profiles/${uid}`));
       const oldPath = handlePath(profile.get('handle'));

@@ -6,8 +6,7 @@ export type LikeState = Pick<Post, 'isLiked' | 'likeCount'>;
 
 export function likeStateOf(post: Post, taps: LikeTap[]): LikeState {
   const tap = taps.find(({postId}) => postId === post.id);
-  const {isLiked, likeCount} =
-    tap && post.readAt <= tap.holdsUntil ? tap : post;
+  const {isLiked, likeCount} = tap && post.readAt < tap.holdsUntil ? tap : post;
   return {isLiked, likeCount};
 }
 

@@ -6,6 +6,7 @@ import {toggled, withTap, type LikeState} from '../Helpers/likeHelper';
 import {MINUTE} from '../Helpers/timeHelper';
 import {useMemberWrite} from './memberWriteService';
 import {keptOffline} from './offlineCopyService';
+import {postsKey} from './postsService';
 import {memberKey} from './queryService';
 import {useFirebase} from './runtimeService';
 import {useMember} from './sessionService';
@@ -28,7 +29,10 @@ export function useLikes() {
   const saveTap = useMemberWrite<LikeTap, LikeTap[]>({
     subject: 'likes',
     async write({postId, isLiked, holdsUntil}, {uid}) {
-      await call(functions, setLikeCall, {postId, isLiked});
+      const {hasChanged} = await call(functions, setLikeCall, {
+        postId,
+        isLiked,
+      });
       // Whatever is read from now on includes this tap.
       queryClient.setQueryData<LikeTap[]>(tapsKey(uid), shown =>
         shown?.map(tap =>
@@ -37,6 +41,10 @@ export function useLikes() {
             : tap,
         ),
       );
+      // The tap was made on an outdated heart, such as a guest's, so its count is off by one.
+      if (!hasChanged) {
+        queryClient.invalidateQueries({queryKey: postsKey(uid)});
+      }
     },
     queryKey: ({uid}) => tapsKey(uid),
     apply: withTap,

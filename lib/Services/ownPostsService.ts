@@ -4,7 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {doc, serverTimestamp, setDoc} from 'firebase/firestore/lite';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {reasonOf} from '../../types/failure';
 import {deletePostCall, type Draft} from '../../types/post';
 import {call} from '../Apis/callables';
@@ -25,6 +25,14 @@ export function usePublishPost() {
   const queryClient = useQueryClient();
   const uploadPhoto = useUploadPhoto();
   const [postId] = useState(() => newPhotoId(reader.db));
+  // A draft that is discarded during its upload must not be posted after all.
+  const isDraftOpen = useRef(true);
+  useEffect(() => {
+    isDraftOpen.current = true;
+    return () => {
+      isDraftOpen.current = false;
+    };
+  }, []);
 
   async function write(
     {brandId, model, caption, place}: Draft,
@@ -62,7 +70,7 @@ export function usePublishPost() {
     async mutationFn(draft: Draft) {
       refuseWhenOffline();
       const {path, isInUse} = await uploadPhoto('posts', postId, draft.photo);
-      if (!isInUse) {
+      if (!isInUse && isDraftOpen.current) {
         await write(draft, path);
       }
       return readPost(reader, postId);

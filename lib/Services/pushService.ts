@@ -50,10 +50,9 @@ export function usePushWatch() {
   const runtime = useRuntime();
   const {push} = runtime;
   const uid = useChoice(state => state.device.uid);
-  const pushLikes = useMemberSettings().data?.pushLikes;
+  const isWanted = useMemberSettings().data?.pushLikes;
   const isOffline = useIsOffline();
   const isRestoring = useIsRestoring();
-  const isWanted = uid === null ? false : pushLikes;
 
   const {mutate: inTurn} = useMutation({
     scope: {id: TOKEN_KEY},
@@ -61,7 +60,7 @@ export function usePushWatch() {
   });
 
   useEffect(() => {
-    if (push && !isRestoring && isWanted !== undefined) {
+    if (push && !isRestoring) {
       inTurn(() => (isWanted ? startPushes : stopPushes)(runtime, push));
     }
   }, [inTurn, isOffline, isRestoring, isWanted, push, runtime, uid]);
