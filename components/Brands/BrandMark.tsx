@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {initialsOf} from '../../lib/Helpers/brandSearchHelper';
+import {monogramOf} from '../../lib/Helpers/brandSearchHelper';
 import {makeStyles} from '../../styles/theme';
 import {radius} from '../../styles/tokens';
 import {AppText} from '../Common/AppText';
@@ -18,7 +18,7 @@ export const BrandMark = ({name, isLarge}: BrandMarkProps) => {
         variant={isLarge ? 'display' : 'label'}
         color={isLarge ? 'onAction' : 'action'}
         allowFontScaling={false}>
-        {initialsOf(name)}
+        {monogramOf(name)}
       </AppText>
     </View>
   );

@@ -61,11 +61,7 @@ export const LetterIndex = ({letters, onPick}: LetterIndexProps) => {
         style={styles.rail}>
         {letters.map((letter, at) => (
           <View key={letter} style={[styles.cell, {height: letterHeight}]}>
-            <AppText
-              variant="caption"
-              color="action"
-              allowFontScaling={false}
-              selectable={false}>
+            <AppText variant="caption" color="action" allowFontScaling={false}>
               {at % shownEvery === 0 ? letter : ''}
             </AppText>
           </View>
@@ -79,8 +75,7 @@ export const LetterIndex = ({letters, onPick}: LetterIndexProps) => {
             <AppText
               variant="display"
               color="onAction"
-              allowFontScaling={false}
-              selectable={false}>
+              allowFontScaling={false}>
               {picked}
             </AppText>
           </View>
@@ -100,7 +95,7 @@ const useStyles = makeStyles(colors => ({
     pointerEvents: 'box-none',
   },
   // A touch's position is relative to the view that it lands on, which must be the rail.
-  rail: {width: TOUCH_TARGET, pointerEvents: 'box-only'},
+  rail: {width: TOUCH_TARGET, pointerEvents: 'box-only', userSelect: 'none'},
   cell: {alignItems: 'center', justifyContent: 'center', paddingLeft: space.md},
   bubble: {
     position: 'absolute',

@@ -92,7 +92,7 @@ export function readClues(words: Word[], mentions: Mention[]): Clues {
       (isInName &&
         !word.startsClause &&
         !isVerb &&
-        term?.kind !== 'watch' &&
+        !/^(watch|timepiece)/.test(word.folded) &&
         !previous?.isPossessive &&
         !isFiller(word) &&
         (hasDigit || isCapitalised(word)));
@@ -106,9 +106,17 @@ export function readClues(words: Word[], mentions: Mention[]): Clues {
     if (hasDigit && (!mention || mention.family)) {
       const continuesNumber =
         /^[-./,]$/.test(word.gap) && /\d/.test(previous?.folded ?? '');
+      const followsName = Boolean(
+        previous &&
+          !word.startsClause &&
+          isCapitalised(previous) &&
+          !isFiller(previous),
+      );
       const isFamilyName = /^[^/]*\d/.test(mention?.family ?? '');
       const clue =
-        continuesNumber || isFamilyName ? null : numberClue(word, isInName);
+        continuesNumber || isFamilyName
+          ? null
+          : numberClue(word, isInName || followsName);
       if (clue) {
         const next = words[at + 1];
         clues.set(

@@ -20,7 +20,7 @@ const WEIGHTS: Record<ClueKind, number> = {
   range: 1,
   commonName: 1,
   anniversary: 0.75,
-  complication: 0.75,
+  complication: 1,
   business: 0.75,
   size: 0.5,
   colour: 0.5,
@@ -72,7 +72,7 @@ const NEEDED = {
 const NEEDED_PER_THREAD = 0.75;
 const SAME_DAYS = {withinMs: 2 * DAY, weight: 0.5};
 const BOTH_ANNOUNCE_WEIGHT = 0.5;
-const LEAST_SHARE_WITHOUT_BRAND = 0.5;
+const LEAST_SHARE_WITHOUT_BRAND = 0.35;
 
 const EXCLUSIVE_KINDS: ClueKind[] = ['range', 'reference', 'modelNumber'];
 const VARIANT_KINDS: ClueKind[] = [
@@ -117,6 +117,10 @@ const eachAdds = (a: Report, b: Report, kinds: ClueKind[]) =>
   cluesOf(a, kinds).some(clue => !b.clues.has(clue)) &&
   cluesOf(b, kinds).some(clue => !a.clues.has(clue));
 
+const nameOtherVersions = (a: Report, b: Report, kinds: ClueKind[]) =>
+  eachAdds(a, b, kinds) &&
+  !shares(a, b, [...VERSION_KINDS, 'reference', 'rareWord']);
+
 const sharedBrands = (a: Report, b: Report) =>
   a.brands.filter(brand => b.brands.includes(brand));
 
@@ -137,8 +141,7 @@ export function contradict(a: Report, b: Report) {
       sharedBrands(a, b).length === 0) ||
     EXCLUSIVE_KINDS.some(kind => differIn(a, b, [kind])) ||
     eachAdds(a, b, ['family']) ||
-    (eachAdds(a, b, [...VERSION_KINDS, 'commonName']) &&
-      !shares(a, b, [...VERSION_KINDS, 'reference', 'rareWord'])) ||
+    nameOtherVersions(a, b, VERSION_KINDS) ||
     // Reports of one launch often pick out different versions of it.
     (!shares(a, b, ['reference', 'name']) &&
       [...VARIANT_KINDS, 'name' as const].some(kind => differIn(a, b, [kind])))
@@ -179,7 +182,10 @@ export function likeness(a: Report, b: Report): number {
     return evidence - Math.max(needed, NEEDED.majorBrand);
   }
   // Each may describe its own side of one watch, so a third headline can still join them.
-  if (differIn(a, b, IDENTIFYING_KINDS)) {
+  if (
+    differIn(a, b, IDENTIFYING_KINDS) ||
+    nameOtherVersions(a, b, [...VERSION_KINDS, 'commonName'])
+  ) {
     return -Infinity;
   }
   // Launches come out together, under embargo.

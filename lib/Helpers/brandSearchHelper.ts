@@ -57,14 +57,14 @@ export function withLetterHeadings(brands: Brand[]): (Brand | string)[] {
   );
 }
 
-export function initialsOf(name: string): string {
-  return wordsOf(name)
-    .filter(
-      (word, at) =>
-        at === 0 ||
-        !/^(de|der|van|und|y|co|cie|watch|watches|company)$/.test(word),
-    )
-    .slice(0, 2)
-    .map(word => word.charAt(0).toUpperCase())
-    .join('');
+/** "AP" for Audemars Piguet, and "Om" for Omega. */
+export function monogramOf(name: string): string {
+  const [first = '', ...rest] = wordsOf(name);
+  const second = rest.find(
+    word => !/^(de|der|van|und|y|co|cie|watch|watches|company)$/.test(word),
+  );
+  return (
+    first.charAt(0).toUpperCase() +
+    (second?.charAt(0).toUpperCase() ?? first.charAt(1))
+  );
 }
