@@ -77,7 +77,7 @@ function readCondition(terms: Term[]) {
   );
 }
 
-function readBracelet(terms: Term[]) {
+function readBracelet(title: string, terms: Term[]) {
   // Rolex makes a Jubilee dial as well as a Jubilee bracelet.
   const types = valuesOf(
     terms,
@@ -91,7 +91,8 @@ function readBracelet(terms: Term[]) {
   );
   materials.delete('ceramic');
   materials.delete('carbon');
-  return sole(materials.size > 0 ? types.add('metal') : types);
+  const isMetal = materials.size > 0 || title.includes(' on bracelet');
+  return sole(isMetal ? types.add('metal') : types);
 }
 
 function readCaseMaterial(terms: Term[]) {
@@ -203,7 +204,7 @@ export function readAttributes(title: string): ListingAttributes {
     dialColour: sole(
       valuesOf(terms, 'colour', at => describedAt(terms, at, 3) === 'dial'),
     ),
-    bracelet: readBracelet(terms),
+    bracelet: readBracelet(text, terms),
     caseMaterial: readCaseMaterial(terms),
     movement: readMovement(terms),
     year: readYear(text, terms),

@@ -62,8 +62,8 @@ export function findMentions(terms: Term[]): Mention[] {
 
 /** "Bracelet for …", "fits …", "…用 ベルト". "Dial for a jeweller" is the weak case. */
 function madeForAWatch({terms, mentions}: Reading) {
-  const suffixAt = terms.findIndex(({value}) => value === 'madeFor');
-  if (suffixAt >= 0 && mentions.some(({at}) => at > suffixAt)) {
+  const saysMadeFor = ({value}: Term) => value === 'madeFor';
+  if (mentions.some(({at}) => findNear(terms, at, -4, saysMadeFor))) {
     return 7;
   }
   const forAt = terms.findIndex(saysFor);
@@ -116,7 +116,9 @@ function opensTitle({terms, mentions}: Reading) {
   }
   // One unlisted Japanese term may hold any number of words.
   const points = isJapanese ? 1 : leadIn.length < 2 ? 3 : 2;
-  return Math.max(0, points - (isLook(first.before) ? 2 : 0));
+  // "Blue dial" may open the title of a watch, as "leather strap" does not.
+  const describesWatch = isLook(first.before) && !isStrap(first.term);
+  return Math.max(0, points - (describesWatch ? 2 : 0));
 }
 
 /** "126610LN bezel", "watch case". In a Japanese list of keywords, order says nothing. */

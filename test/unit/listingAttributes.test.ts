@@ -49,6 +49,7 @@ const EXAMPLES = {
   ],
   bracelet: [
     ['Datejust on Jubilee', 'metal'],
+    ['Black Bay on bracelet', 'metal'],
     ['Datejust Jubilee dial', null],
     ['Oyster Perpetual 36', null],
     ['Pelagos titanium bracelet', 'metal'],

@@ -35,12 +35,16 @@ test('with no reference, asks only whether it is a whole watch', () => {
   ]);
 });
 
+test('a row with no title matches nothing', () => {
+  expect(reasonsOf('brand,title\nTotal,')).toEqual(['otherReference']);
+});
+
 test('reads a German spreadsheet’s prices', () => {
   expect(
     reasonsOf(
       [
         'Brand;Reference;Title;Price;Currency',
-        'Rolex;116520;Rolex Daytona 116520 white dial;1.900,00;EUR',
+        'Rolex;116520;Rolex Daytona 116520 white dial;1.900,00 €;EUR',
         'Rolex;116520;Rolex Daytona 116520 white dial;21.900;EUR',
       ].join('\r\n'),
     ),

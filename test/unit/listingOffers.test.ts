@@ -44,6 +44,8 @@ test.each([
   'チューダー 79030N 替えベルト付き 未使用',
   '箱・保証書・冊子・純正ストラップ付 オメガ スピードマスター',
   'グランドセイコー SBGA211 本体のみ 中古',
+  'セイコー コアショップ専用モデル SPB143 200m潜水用防水 シリコンバンド 腕時計',
+  'カシオ Bluetooth対応 電波 ソーラー メンズ 腕時計 ブラック メタルバンド',
   'カシオ GA-2100-1A1JF カーボンコアガード 樹脂バンド 20気圧防水 メンズ',
 ])('"%s" is a whole watch', title => {
   expect(notAWatchReason(title)).toBeNull();
@@ -53,6 +55,7 @@ const LEFT_OUT = {
   part: [
     'Steel bracelet for Tudor Black Bay 58 79030N',
     'Tudor 79030N rivet bracelet 20mm',
+    'Omega leather strap, brown',
     'Curved rubber strap for Rolex Submariner 126610LN automatic men’s watch',
     'Fits Seiko SKX007 SKX009 sloped ceramic',
     'Rolex Daytona 116500LN dial',

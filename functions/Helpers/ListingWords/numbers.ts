@@ -10,7 +10,8 @@ export const BEFORE_OTHER_NUMBER = {
   comparison: {
     en: `not, not a, not the, like, like a, like the, vs, than, replaces,
       similar to, alternative to, inspired by, successor to, successor of`,
-    de: 'nicht, kein, keine, wie, ähnlich, nachfolger, nachfolger der, vorgänger der',
+    de: `nicht, kein, keine, wie, ähnlich, nachfolger, nachfolger der,
+      vorgänger der`,
     it: 'simile a',
   },
 } satisfies Wordings;
@@ -28,7 +29,8 @@ export const AFTER_OTHER_NUMBER = {
 /** Words that show a year to be something other than when the watch was made. */
 export const OTHER_YEARS = {
   ofEvent: {
-    en: 'until, till, thru, through, valid, valid to, expires, ends, ends on, since',
+    en: `until, till, thru, through, valid, valid to, expires, ends, ends on,
+      since`,
     de: 'bis, seit',
     fr: 'jusqu en',
     it: 'fino al, fino a',
@@ -47,6 +49,7 @@ export const OTHER_YEARS = {
       radiomir, submersible, prospex, presage, chronomaster, grande reverso,
       geophysic`,
     de: 'neuauflage',
-    ja: '復刻, ルミノール, ラジオミール, サブマーシブル, プロスペックス, ヒストリーク, クロノマスター',
+    ja: `復刻, ルミノール, ラジオミール, サブマーシブル, プロスペックス,
+      ヒストリーク, クロノマスター`,
   },
 } satisfies Wordings;
