@@ -29,7 +29,9 @@ export const ReportedPost = ({post}: ReportedPostProps) => {
         <AppText variant="caption" color="muted">
           @{post.author.handle}
         </AppText>
-        <AppText variant="detail">{post.caption}</AppText>
+        <AppText variant="detail" numberOfLines={4}>
+          {post.caption}
+        </AppText>
       </View>
     </Tappable>
   );

@@ -40,6 +40,8 @@ export const ComposeForm = ({onPosted}: ComposeFormProps) => {
       place: null,
     },
   });
+  // On a small phone the field at fault may be scrolled out of view.
+  const isIncomplete = Object.keys(formState.errors).length > 0;
 
   // An effect, so that the guard has let go before the screen closes.
   useEffect(() => {
@@ -122,7 +124,9 @@ export const ComposeForm = ({onPosted}: ComposeFormProps) => {
               {t('compose.offline')}
             </AppText>
           ) : (
-            <FailureText error={publish.error} />
+            <FailureText
+              error={isIncomplete ? 'wrist/incomplete' : publish.error}
+            />
           )}
           <Button
             label={t(publish.isError ? 'common:retry' : 'compose.post')}
