@@ -6,6 +6,7 @@ import type {BackendOptions} from './backend/options';
 import {checkPrerequisites} from './backend/prerequisites';
 import {startLivePreview} from './backend/previewServer';
 import {startProgram} from './backend/program';
+import {runOnSchedule} from './backend/schedules';
 import {startBackend} from './backend/startBackend';
 
 const options = new Command('npm run dev --')
@@ -17,6 +18,11 @@ const options = new Command('npm run dev --')
     'serve these feed files in place of the sample feeds',
   )
   .option('--listings <file>', 'serve this CSV in place of the sample listings')
+  .option('--live', 'use the real feeds, and the services that have settings')
+  .option(
+    '--settings <file>',
+    'settings for --live, in place of functions/.env',
+  )
   .option('--no-metro', 'leave out the bundler for phones')
   .parse()
   .opts<BackendOptions & {metro: boolean}>();
@@ -33,11 +39,12 @@ function startMetro() {
 supervise(async () => {
   await checkPrerequisites(options.metro ? [] : ['metro']);
   console.log('Starting the emulators, the stand-ins and the preview…');
-  await Promise.all([
+  const [context] = await Promise.all([
     startBackend(options),
     startLivePreview(),
     options.metro && startMetro(),
   ]);
+  runOnSchedule(context);
 
   const environment = Object.entries(emulatorEnvironment).map(pair =>
     pair.join('='),

@@ -2,6 +2,7 @@ import {
   mkdirSync,
   readdirSync,
   readFileSync,
+  renameSync,
   watch,
   writeFileSync,
 } from 'node:fs';
@@ -76,7 +77,11 @@ export function readRules() {
 
 // The CLI refuses a rules file outside its project folder.
 function mirrorRules() {
-  const copy = () => writeRunFile('firestore.rules', readRules());
+  const copy = () => {
+    // By a rename, or the emulator may reload a half-written file.
+    writeRunFile('next.rules', readRules());
+    renameSync(`${runFolder}/next.rules`, `${runFolder}/firestore.rules`);
+  };
   copy();
   watch('rules', () => setTimeout(copy, 500));
 }

@@ -6,8 +6,9 @@ import {phoneOptions, watchUsage} from './browser';
 import {runCleanUps} from './cleanUp';
 import {createTestContext, newMember} from './server';
 
-// The browser logs every failed request, and tests cut the network on purpose.
-const NETWORK_NOISE = /Failed to load resource|net::ERR_|\[vite\]/;
+// The browser and Firestore log every failed request, and tests cut the network on purpose.
+const NETWORK_NOISE =
+  /Failed to load resource|net::ERR_|HTTP error has no status|\[vite\]/;
 
 function watchConsole(page, complaints) {
   page.on('pageerror', error => complaints.push(error.message));
