@@ -28,6 +28,7 @@ const DOT_BETWEEN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/gi;
 const CLAUSE_MARK = /[,:;|!?()[\]–—]|\s-|-\s/;
 const AND = /^(and|et|und)$/;
 const MOST_CHARACTERS = 400;
+const MOST_WORDS_REMEMBERED = 20_000;
 
 /** Rough, but the same for "colours" and "colored", or "traveller" and "traveler". */
 const stemOf = (folded: string) =>
@@ -40,6 +41,21 @@ const stemOf = (folded: string) =>
         .replace(/(?<=...)our/, 'or')
         .replace(/([^aeiou])\1/g, '$1');
 
+// Folding and stemming are most of the cost of reading a title, and titles share most words.
+const knownForms = new Map<string, {folded: string; stem: string}>();
+
+function formsOf(written: string) {
+  let forms = knownForms.get(written);
+  if (!forms) {
+    const folded = foldText(written);
+    forms = {folded, stem: stemOf(folded)};
+    if (knownForms.size < MOST_WORDS_REMEMBERED) {
+      knownForms.set(written, forms);
+    }
+  }
+  return forms;
+}
+
 export function readWords(title: string): Word[] {
   const text = title
     .slice(0, MOST_CHARACTERS)
@@ -48,13 +64,13 @@ export function readWords(title: string): Word[] {
   let end = 0;
   for (const match of text.matchAll(WORD)) {
     const [whole, written = '', possessive] = match;
-    const folded = foldText(written);
+    const {folded, stem} = formsOf(written);
     if (!AND.test(folded)) {
       const gap = text.slice(end, match.index);
       words.push({
         written,
         folded,
-        stem: stemOf(folded),
+        stem,
         gap,
         startsClause: end === 0 || CLAUSE_MARK.test(gap),
         isPossessive: Boolean(possessive),

@@ -26,9 +26,15 @@ export type ClueKind =
 /** What a headline says besides its brand: each word, term or number, with its kind. */
 export type Clues = Map<string, ClueKind>;
 
+type Clue = [string, ClueKind];
+
+const RECENT_YEAR = /^20[2-9]\d$/;
+const YEAR_OR_AMOUNT = /^((19|20)\d\d|\d+(st|nd|rd|th|s|m|k|hz))$/;
 /** Families so large that several unrelated watches come out in one week. */
 const WIDE_RANGE =
   /^(Prospex|Presage|Seiko 5|Promaster|Eco-Drive|El Primero|Evolution 9)/;
+
+const hasDigit = ({folded}: Word) => /\d/.test(folded);
 
 export const isChatter = (words: Word[]) => CHATTER.test(textOf(words));
 
@@ -42,93 +48,103 @@ function kindOfWord(word: Word, isInName: boolean): ClueKind {
   return isInName ? 'commonName' : 'commonWord';
 }
 
-/** "DW-5600" is also written "DW5600E", so letters are kept only where they tell watches apart: SPB143, 126610LV. */
-function numberClue(word: Word, isInName: boolean): [string, ClueKind] | null {
+function numberClue(
+  words: Word[],
+  word: Word,
+  isInName: boolean,
+): Clue | undefined {
+  const at = words.indexOf(word);
+  const [previous, next] = [words[at - 1], words[at + 1]];
   const [, prefix = '', digits = '', suffix = ''] =
     word.folded.match(/^(\D*)(\d+)(.*)$/) ?? [];
-  if (!prefix && /^20[2-9]\d$/.test(word.folded)) {
-    return null;
+  const continuesNumber =
+    /^[-./,]$/.test(word.gap) && previous && hasDigit(previous);
+  if (continuesNumber || RECENT_YEAR.test(word.folded)) {
+    return undefined;
   }
+  const number = next?.gap === '.' ? `${digits}.${next.folded}` : digits;
   if (suffix === 'mm') {
-    return [digits, 'size'];
+    return [number, 'size'];
   }
+  const followsName =
+    isInName ||
+    (previous &&
+      !word.startsClause &&
+      isCapitalised(previous) &&
+      !isFiller(previous));
   if (
-    !prefix &&
-    (/^(st|nd|rd|th|s|m|k|hz)$/.test(suffix) ||
-      /[$€£]/.test(word.gap) ||
-      /^(19|20)\d\d$/.test(word.folded))
+    YEAR_OR_AMOUNT.test(word.folded) ||
+    /[$€£]/.test(word.gap) ||
+    (!followsName && /^\d{1,3}$/.test(word.folded))
   ) {
-    return [digits, 'commonWord'];
-  }
-  if (!prefix && !suffix && !isInName && digits.length < 4) {
-    return [digits, 'commonWord'];
+    return [number, 'commonWord'];
   }
   if (digits.length < 3) {
-    return [digits, 'modelNumber'];
+    return [number, 'modelNumber'];
   }
+  // DW-5600 is also written DW5600E, so letters count only where they tell watches apart: SPB143, 126610LV.
   if (digits.length === 3 && prefix.length >= 3) {
     return [prefix + digits, 'reference'];
   }
-  return [digits.length < 5 ? digits : digits + suffix, 'reference'];
+  return [digits.length < 5 ? number : digits + suffix, 'reference'];
+}
+
+/** A watch's name runs on from its brand or family, until a word that cannot be part of it. */
+function nameAfter(words: Word[], {start, end, family}: Mention): Word[] {
+  const rest = words[end - 1]?.isPossessive ? [] : words.slice(end);
+  const length = rest.findIndex((word, at) => {
+    const followsSubject = at === 0 && start === 0 && !family;
+    const isVerb =
+      /[^su\d]s$/.test(word.folded) && (followsSubject || !isRare(word));
+    return (
+      isVerb ||
+      word.startsClause ||
+      isFiller(word) ||
+      /^(watch|timepiece)/.test(word.folded) ||
+      !(hasDigit(word) || isCapitalised(word))
+    );
+  });
+  return length < 0 ? rest : rest.slice(0, length);
 }
 
 export function readClues(words: Word[], mentions: Mention[]): Clues {
-  const clues: Clues = new Map();
   const terms = findTerms(words);
-  // A watch's name runs on from its brand or family, until a word that cannot be part of it.
-  let isInName = false;
-  words.forEach((word, at) => {
+  const nameWords = new Set(
+    mentions.flatMap(mention => nameAfter(words, mention)),
+  );
+
+  function clueOf(word: Word, at: number): Clue | undefined {
     const covers = ({start, end}: {start: number; end: number}) =>
       start <= at && at < end;
     const mention = mentions.find(covers);
+    if (mention) {
+      // The 58 of BB58 tells Black Bays apart, but the 1 of Lange 1 is in every one.
+      const isShortForm = /^[^/\d]+\//.test(mention.family ?? '');
+      return isShortForm && hasDigit(word)
+        ? numberClue(words, word, true)
+        : undefined;
+    }
+    if (hasDigit(word)) {
+      return numberClue(words, word, nameWords.has(word));
+    }
     const term = terms.find(covers)?.meanings[0];
-    const previous = words[at - 1];
-    const hasDigit = /\d/.test(word.folded);
-    const subject = mentions.find(({end, family}) => end === at && !family);
-    const isVerb =
-      subject && /[^su]s$/.test(word.folded) && subject.start === 0;
-    isInName =
-      Boolean(mention) ||
-      (isInName &&
-        !word.startsClause &&
-        !isVerb &&
-        !/^(watch|timepiece)/.test(word.folded) &&
-        !previous?.isPossessive &&
-        !isFiller(word) &&
-        (hasDigit || isCapitalised(word)));
+    if (term) {
+      return [term.term, term.kind];
+    }
+    return isFiller(word)
+      ? undefined
+      : [word.stem, kindOfWord(word, nameWords.has(word))];
+  }
 
-    if (mention?.family) {
-      clues.set(
-        mention.family,
-        WIDE_RANGE.test(mention.family) ? 'range' : 'family',
-      );
-    }
-    if (hasDigit && (!mention || mention.family)) {
-      const continuesNumber =
-        /^[-./,]$/.test(word.gap) && /\d/.test(previous?.folded ?? '');
-      const followsName = Boolean(
-        previous &&
-          !word.startsClause &&
-          isCapitalised(previous) &&
-          !isFiller(previous),
-      );
-      const isFamilyName = /^[^/]*\d/.test(mention?.family ?? '');
-      const clue =
-        continuesNumber || isFamilyName
-          ? null
-          : numberClue(word, isInName || followsName);
-      if (clue) {
-        const next = words[at + 1];
-        clues.set(
-          next?.gap === '.' ? `${clue[0]}.${next.folded}` : clue[0],
-          clue[1],
-        );
-      }
-    } else if (term && !mention) {
-      clues.set(term.term, term.kind);
-    } else if (!mention && !isFiller(word) && clues.get(word.stem) !== 'name') {
-      clues.set(word.stem, kindOfWord(word, isInName));
-    }
-  });
-  return clues;
+  const families = mentions.flatMap(({family}): Clue[] =>
+    family ? [[family, WIDE_RANGE.test(family) ? 'range' : 'family']] : [],
+  );
+  // Reversed, so that a repeated word keeps the kind of its first use.
+  return new Map([
+    ...families,
+    ...words
+      .map(clueOf)
+      .filter(clue => clue !== undefined)
+      .reverse(),
+  ]);
 }

@@ -3,13 +3,19 @@ import type {Catalogue} from '../../types/catalogue';
 import {mentionFinderFor} from './brandMentionHelper';
 import {isRare, readWords, type Word} from './headlineWordsHelper';
 import {announces, isChatter, readClues} from './storyCluesHelper';
-import {contradict, likeness, type Report} from './storyLikenessHelper';
+import {
+  contradict,
+  diverge,
+  likeness,
+  readReport,
+  type Report,
+} from './storyLikenessHelper';
 
 export const STORY_WINDOW_MS = 4 * DAY;
 
 // These keep a flood of like titles from costing the square of their number.
 const NEIGHBOURS_EACH_WAY = 40;
-const LINKS_PER_ITEM = 8;
+const LINKS_PER_ITEM = 12;
 const MEMBERS_CHECKED = 12;
 
 export interface StoryItem {
@@ -115,13 +121,11 @@ export function assignStories(
   const findMentions = mentionFinderFor(catalogue);
   const brandById = new Map(catalogue.brands.map(brand => [brand.id, brand]));
   const reportOf = (entry: Entry) =>
-    (entry.report ??= {
+    (entry.report ??= readReport(entry.words, findMentions(entry.words), {
       brands: entry.item.brandIds.flatMap(id => brandById.get(id) ?? []),
-      clues: readClues(entry.words, findMentions(entry.words)),
       publishedAt: entry.item.publishedAt,
       isThread: entry.item.type === 'forum',
-      isAnnouncement: announces(entry.words),
-    });
+    }));
   // One source seldom reports a story twice, so its two items must be alike themselves.
   const clash = (a: Entry, b: Entry) =>
     contradict(reportOf(a), reportOf(b)) ||
@@ -144,9 +148,13 @@ export function assignStories(
         other,
         margin: likeness(reportOf(entry), reportOf(other)),
       }))
-      .filter(({other, margin}) => margin >= 0 && !clash(entry, other))
+      .filter(({margin}) => margin >= 0)
       .sort((a, b) => b.margin - a.margin)
-      .slice(0, LINKS_PER_ITEM),
+      .slice(0, LINKS_PER_ITEM)
+      .filter(
+        ({other}) =>
+          !clash(entry, other) && !diverge(reportOf(entry), reportOf(other)),
+      ),
   );
   // The surest links come first, so that a vague title cannot tie two launches together.
   for (const {entry, other} of links.sort((a, b) => b.margin - a.margin)) {

@@ -1,6 +1,13 @@
 import {DAY} from '../../lib/Helpers/timeHelper';
 import type {Brand} from '../../types/catalogue';
-import type {ClueKind, Clues} from './storyCluesHelper';
+import type {Mention} from './brandMentionHelper';
+import type {Word} from './headlineWordsHelper';
+import {
+  announces,
+  readClues,
+  type ClueKind,
+  type Clues,
+} from './storyCluesHelper';
 
 export interface Report {
   brands: Brand[];
@@ -8,6 +15,7 @@ export interface Report {
   publishedAt: number;
   isThread: boolean;
   isAnnouncement: boolean;
+  isAboutAWatch: boolean;
 }
 
 /** What it is worth that two headlines share a clue. */
@@ -100,22 +108,29 @@ const WATCH_KINDS: ClueKind[] = [
   'watch',
 ];
 
-const cluesOf = ({clues}: Report, kinds: ClueKind[]) =>
-  [...clues].flatMap(([clue, kind]) => (kinds.includes(kind) ? clue : []));
+function someClue(
+  {clues}: Report,
+  kinds: ClueKind[],
+  passes: (clue: string) => boolean,
+) {
+  for (const [clue, kind] of clues) {
+    if (kinds.includes(kind) && passes(clue)) {
+      return true;
+    }
+  }
+  return false;
+}
 
 const shares = (a: Report, b: Report, kinds: ClueKind[]) =>
-  cluesOf(a, kinds).some(clue => b.clues.has(clue)) ||
-  cluesOf(b, kinds).some(clue => a.clues.has(clue));
-
-const states = (report: Report, kinds: ClueKind[]) =>
-  cluesOf(report, kinds).length > 0;
-
-const differIn = (a: Report, b: Report, kinds: ClueKind[]) =>
-  states(a, kinds) && states(b, kinds) && !shares(a, b, kinds);
+  someClue(a, kinds, clue => b.clues.has(clue)) ||
+  someClue(b, kinds, clue => a.clues.has(clue));
 
 const eachAdds = (a: Report, b: Report, kinds: ClueKind[]) =>
-  cluesOf(a, kinds).some(clue => !b.clues.has(clue)) &&
-  cluesOf(b, kinds).some(clue => !a.clues.has(clue));
+  someClue(a, kinds, clue => !b.clues.has(clue)) &&
+  someClue(b, kinds, clue => !a.clues.has(clue));
+
+const differIn = (a: Report, b: Report, kinds: ClueKind[]) =>
+  eachAdds(a, b, kinds) && !shares(a, b, kinds);
 
 const nameOtherVersions = (a: Report, b: Report, kinds: ClueKind[]) =>
   eachAdds(a, b, kinds) &&
@@ -123,6 +138,23 @@ const nameOtherVersions = (a: Report, b: Report, kinds: ClueKind[]) =>
 
 const sharedBrands = (a: Report, b: Report) =>
   a.brands.filter(brand => b.brands.includes(brand));
+
+export function readReport(
+  words: Word[],
+  mentions: Mention[],
+  facts: Pick<Report, 'brands' | 'publishedAt' | 'isThread'>,
+): Report {
+  const clues = readClues(words, mentions);
+  const kinds = [...clues.values()];
+  return {
+    ...facts,
+    clues,
+    isAnnouncement: announces(words),
+    isAboutAWatch:
+      !kinds.includes('business') &&
+      kinds.some(kind => WATCH_KINDS.includes(kind)),
+  };
+}
 
 function sharedWeight(a: Report, b: Report) {
   let weight = 0;
@@ -148,6 +180,11 @@ export function contradict(a: Report, b: Report) {
   );
 }
 
+/** Too unlike to pair, though each may tell one side of a story that a third headline joins. */
+export const diverge = (a: Report, b: Report) =>
+  differIn(a, b, IDENTIFYING_KINDS) ||
+  nameOtherVersions(a, b, [...VERSION_KINDS, 'commonName']);
+
 function neededFor({id, category}: Brand) {
   if (EVERYDAY_BRANDS.has(id)) {
     return NEEDED.everydayBrand;
@@ -171,22 +208,9 @@ export function likeness(a: Report, b: Report): number {
     );
   }
   const needed = Math.min(...brands.map(neededFor));
-  if (shares(a, b, ['business'])) {
-    return evidence - Math.min(needed, NEEDED.majorBrand);
-  }
-  if (
-    [a, b].some(
-      report => states(report, ['business']) || !states(report, WATCH_KINDS),
-    )
-  ) {
-    return evidence - Math.max(needed, NEEDED.majorBrand);
-  }
-  // Each may describe its own side of one watch, so a third headline can still join them.
-  if (
-    differIn(a, b, IDENTIFYING_KINDS) ||
-    nameOtherVersions(a, b, [...VERSION_KINDS, 'commonName'])
-  ) {
-    return -Infinity;
+  if (!a.isAboutAWatch || !b.isAboutAWatch) {
+    const isSameTopic = shares(a, b, ['business']);
+    return evidence - Math.max(isSameTopic ? 0 : needed, NEEDED.majorBrand);
   }
   // Launches come out together, under embargo.
   const isSameDays =

@@ -43,10 +43,10 @@ export const EVERYDAY_NAMES = `Abingdon, AdC, Alba, ALS, Alto, Apple, Ares,
   Diesel, DUG, Elgin, Epos, Fears, Feynman, Fleming, Garrick, Genus, GO,
   Gorilla, GP, Graham, Guess, Heinrich, Héron, Islander, Isotope, Jaeger, Knot,
   Lemania, Limes, Lip, LV, Marathon, Maserati, MK II, Momentum, Nomadic, Nove,
-  NTH, O&W, Orion, Peacock, Prim, Proxima, Raven, Rebellion, Reservoir, RM,
-  Rotary, San Martin, Sandoz, Sea-Gull, Second Hour, Sector, Sherpa, Singer,
-  Smiths, Split, Stella, Timor, Titan, Triton, Undone, Vario, Vero, Vertex,
-  Waltham, Weiss, Wise, Wren, Zeppelin, Zodiac`;
+  NTH, O&W, Orion, Peacock, Prim, Raven, Rebellion, Reservoir, RM, Rotary,
+  San Martin, Sandoz, Sea-Gull, Second Hour, Sector, Sherpa, Singer, Smiths,
+  Split, Stella, Timor, Titan, Triton, Undone, Vario, Vero, Vertex, Waltham,
+  Weiss, Wise, Wren, Zeppelin, Zodiac`;
 
 /** Phrases that hold a brand's or a model's name and mean something else. */
 export const FALSE_FRIENDS = `Chinese Zodiac, Zodiac Sign, Lunar Zodiac,

@@ -20,7 +20,7 @@ export const FILLER_WORDS = `${LAUNCH_VERBS}
   me meet might model more most much must my need never new newest newly news next
   no not now of off official officially on once one only onto or other our out
   over own pair perfect photo pic piece plus proposition put quick range re really
-  ref reference review right s same say see series set seven she should show since
+  ref reference review right s same say see set seven she should show since
   six so some something special still such t take than that the their them then
   there these they thing this those three through time to today too trio try turn
   two under until up upon us use value variant ve version versus very via video vs
@@ -28,62 +28,76 @@ export const FILLER_WORDS = `${LAUNCH_VERBS}
   within without won would x year yet you your`;
 
 /** Everyday English and the press's stock phrases: weaker evidence than a name. */
-export const COMMON_WORDS = `accent accessible act action actually adventure
-  affordable age ago air alternative amazing ambitious america american answer
-  appeal apply approach archive arrive art artist ask attention attractive award
-  bad balance bargain base battle beat beautiful beauty begin beginner believe
-  beloved bet big bigger biggest birth birthday bit blend bold book boost born
-  bottom box break bright brilliant british budget build built business buy buyer
-  capture car care carry casual catalog catch celebration celebrity century chance
-  change chapter character charm cheap check chinese choice choose city class
-  classic classical clean clever collect collector colour colourful colourway
-  combine comeback comfort compact compare complete complex complicated
-  complication concept consider contemporary continue cool coolest core cost count
-  country cover craft craftsmanship crazy create creation creative cross crowd
-  crown crystal cult culture current custom customer cut daily dare dark date deal
-  dealer decade dedicated deep deeper define demand design designer detail develop
-  different direction discover display distinctive double dream drive duo early
-  earn easy edge editor effect eight elegance elegant elevate else embrace end
-  engine enjoy enough enter enthusiast entry era essential europe european event
-  everyday everyone evolution evolve excellent exceptional exciting expect
+export const COMMON_WORDS = `absolutely accent accessible achieve across act
+  action actually adopt adventure affordable age ago aim air alternative amazing
+  ambitious america american answer anyone anything appeal appear apply approach
+  archive arguably argue arrival arrive art artist ask attempt attention
+  attractive award bad balance bargain base battle beat beautiful beauty begin
+  beginner believe beloved bet big bigger biggest birth birthday bit blend boast
+  bold book boost born bottom box break bridge bright brighten brilliant british
+  budget build built business buy buyer capture car care carry casual catalog
+  catch celebration celebrity century challenge chance change channel chapter
+  character charm cheap check chinese choice choose city claim class classic
+  classical clean clever collect collector colour colourful colourway combine
+  comeback comfort compact compare compete complete complex complicated
+  complication concept confirm conquer consider contemporary continue contrast
+  convince cool coolest core cost count country cover craft craftsmanship crazy
+  create creation creative cross crowd crown crystal cult culture current custom
+  customer cut daily dare dark date dazzling deal dealer decade dedicated deep
+  deeper defend define definitely delight demand deserve design designer despite
+  detail develop different direction discover display distinctive ditch dominate
+  double dream drive duo early earn easy echo edge editor effect eight elegance
+  elegant elevate else embrace emerge end engine enhance enjoy enough enter
+  enthusiast entire entirely entry era essential europe european event everyday
+  everyone evoke evolution evolve excellent exceptional excite exciting expect
   expensive experience expert explain explore expression extra extreme eye face
-  fact fair fall familiar family famous fan far fashion fast favourite feel felt
-  film final find fine finest finish fit flagship flair fly focus follow force
-  forget forgotten form formula forward found founder free french friday friend
-  fun function functional future game gear gem generation german gift global glow
-  grail grand great greatest ground group grow growth half hand handsome happen
-  happy hard head heart heavy help heritage hero hidden high highlight historic hit
-  hold holiday home hope horological hot hour house hue huge hundred icon iconic
-  idea important impression impressive improve include incredible independent indie
-  industry innovation innovative inspiration inspire interest international
-  investment issue italian japan japanese jewellery jeweller job join journey joy key
-  kind king land large later lead learn leave left legacy legend legendary less
-  level life light lightweight list little local long lost love lover low lower
-  luxury machine magic main maintain major maker man manufacture market master
-  masterpiece match material matter mean men metal mid milestone million mind mini
-  minimalist minute miss mission mix modern moment monday money month morning motion
-  move name natural nature near nearly nice night nine nod note nothing novelty
-  number old open opinion option order original owner pack part partnership party
-  past pay people performance permanent personal pick place plan play playful
-  point pop popular possible power powerful practical precious precision premium
-  pretty preview pro probably problem produce product production professional
-  project proper prove public pure push quality question quiet quietly race radical
-  raise rare reach read ready real reason recap receive recent record redefine
-  redesign refine remain remarkable remember report rest result retail retailer
-  retro revival rich ride rise rival road robust roll room root round roundup rugged
-  rule run saturday scene season second secret seem seen select sell send sense
-  serious service shade shape share sharp shift shine shop short side sign signature
-  simple single size sleek slim slimmer small smaller smart soft sold solid soon
-  sound space speak spin spirit sporty spot spotlight spring stand standard star
-  start state statement stay steal step stop story strike strong stunning style
-  stylish subtle success summer sunday super sure surprise surprisingly sweet swiss
-  switzerland talk taste tech technical technology tell ten test texture thin think
-  thinnest third thought thursday timeless together tone tool top touch tough tour
-  tradition traditional transform travel treat treatment trend tribute trip true
-  truly tuesday twist type uk ultimate ultra underrated understand unexpected unique
-  unusual usa vibe vibrant view vintage vision visit wait walk warm wear wearable
-  wednesday weekend weekly weird welcome whole wide wild win winner winter woman
-  women wonder word wore work world worn worth worthy wrong young`;
+  fact fair fall familiar family famous fan far fashion fast favour favourite
+  feel felt fill film final find fine finest finish fit flagship flair flex fly
+  focus follow force forget forgotten form formula forward found founder free
+  french friday friend fun function functional fuse future gain game gear gem
+  generation german gift global glow gorgeous grab grail grand great greatest
+  ground group grow growth half hand handsome happen happy hard head heart heavy
+  help heritage hero hidden high highlight hint historic hit hold holiday home
+  hope horological hot hour house hue huge hundred icon iconic idea ignore
+  imagine important impossible impression impressive improve include incredible
+  independent indie industry inject innovation innovative inspiration inspire
+  instantly instead interest international investment issue italian japan
+  japanese jeweller jewellery job join journey joy key kick kind king lack land
+  large later lead lean learn leave left legacy legend legendary less level life
+  lift light lightweight list little local long lose lost love lover low lower
+  luxury machine magic main maintain major maker man manufacture market marry
+  master masterpiece match material matter mean men merge metal mid milestone
+  million mind mini minimalist minute miss mission mix modern modernise moment
+  monday money month morning motion move nail name natural nature near nearly
+  nice night nine nobody nod note nothing novelty number obsession old open
+  opinion option order original outshine overlooked owner pack part partnership
+  party past pay people performance perhaps permanent personal pick place plan
+  play playful point pop popular possible possibly power powerful practical
+  precious precision premium pretty preview pro probably problem produce product
+  production professional project promise proper prove provide public pure push
+  quality question quiet quietly quite race radical raise rare rather reach read
+  ready real reason recall recap receive recent record recreate redefine
+  redesign refine reflect reinterpret reinterpretation remain remake remarkable
+  remember render renew replace report rest restore result retail retailer
+  rethink retro revival reward rework rewrite rich ride rise rival road robust
+  roll room root round roundup rugged rule run salute saturday save scene score
+  season second secret seek seem seen select sell send sense series serious
+  seriously serve service settle shade shake shape share sharp shift shine shop
+  short showcase side sign signal signature simple simply single size sleek slim
+  slimmer small smaller smart sneak soar soft sold solid solve someone soon
+  sound space spark speak spin spirit sporty spot spotlight spring stand
+  standard star start state statement stay steal step stop story strike strip
+  strong study stun stunning style stylish subtle success suit summer sunday
+  super sure surprise surprisingly swap sweet swiss switzerland tackle talk tap
+  target taste tease tech technical technology tell ten test texture thin think
+  thinnest third though thought throw thursday tick timeless together tone tool
+  top totally touch tough tour toward trade tradition traditional transform
+  travel treat treatment trend tribute trip true truly trust tuesday tweak twist
+  type uk ultimate ultra underrated understand unexpected unique unite unleash
+  unlock unusual usa verdict vibe vibrant view vintage vision visit wait walk
+  warm wear wearable wednesday weekend weekly weird welcome whether whole wide
+  wild win winner winter woman women wonder word wore work world worn worth
+  worthy wrap wrong young`;
 
 /** A member's question, sale or show-and-tell, which reports nothing. */
 export const CHATTER = new RegExp(
