@@ -2,7 +2,7 @@ import {DAY} from '../../lib/Helpers/timeHelper';
 import type {Catalogue} from '../../types/catalogue';
 import {mentionFinderFor} from './brandMentionHelper';
 import {isRare, readWords, type Word} from './headlineWordsHelper';
-import {announces, isChatter, readClues} from './storyCluesHelper';
+import {isChatter} from './storyCluesHelper';
 import {
   contradict,
   diverge,
@@ -50,11 +50,21 @@ interface Entry {
   report?: Report;
 }
 
+const keysOf = ({brandIds}: StoryItem, words: Word[]) => [
+  ...brandIds,
+  ...words.filter(isRare).map(({stem}) => stem),
+];
+
 function indexEntries(fresh: StoryItem[], known: KnownStoryItem[]): Entry[] {
   const knownStories = new Map<string | undefined, Story>(
     known.map(({storyId}) => [storyId, {knownId: storyId, members: []}]),
   );
-  const lists = new Map<string, Entry[]>();
+  // Only what a fresh item can look up is indexed.
+  const lists = new Map<string, Entry[]>(
+    fresh
+      .flatMap(item => keysOf(item, readWords(item.title)))
+      .map(key => [key, []]),
+  );
   return [
     ...known.map(item => ({item, storyId: item.storyId})),
     ...fresh.map(item => ({item, storyId: undefined})),
@@ -75,13 +85,14 @@ function indexEntries(fresh: StoryItem[], known: KnownStoryItem[]): Entry[] {
         places: [],
       };
       story.members.push(entry);
-      const keys = isChatter(words)
-        ? []
-        : [...item.brandIds, ...words.filter(isRare).map(({stem}) => stem)];
-      for (const key of new Set(keys)) {
-        const list = lists.get(key) ?? [];
-        lists.set(key, list);
-        entry.places.push({list, at: list.push(entry) - 1});
+      const ownLists = keysOf(item, words)
+        .map(key => lists.get(key))
+        .filter(list => list !== undefined);
+      if (ownLists.length > 0 && !isChatter(words)) {
+        entry.places = [...new Set(ownLists)].map(list => ({
+          list,
+          at: list.push(entry) - 1,
+        }));
       }
       return entry;
     });
