@@ -37,7 +37,7 @@ export const RangeFields = <Values extends FieldValues, Parsed>({
       {ENDS.map(end => (
         <TextField
           key={end}
-          ref={end === 'max' ? field.ref : undefined}
+          ref={end === (errors?.min ? 'min' : 'max') ? field.ref : undefined}
           label={labels[end]}
           placeholder={t('filters.any')}
           inputMode={inputMode}

@@ -20,6 +20,7 @@ import {
 import {Button} from '../Common/Button';
 import {CheckRow} from '../Common/CheckRow';
 import {ChipsField} from '../Common/ChipsField';
+import {FailureText} from '../Common/FailureText';
 import {RangeFields} from '../Common/RangeFields';
 import {Sheet} from '../Common/Sheet';
 
@@ -51,10 +52,14 @@ export const MarketFiltersSheet = ({
 }: MarketFiltersSheetProps) => {
   const {t} = useTranslation('market');
   const currency = useCurrency();
-  const {control, handleSubmit, reset} = useForm({
+  const {control, formState, handleSubmit, reset} = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: asTyped(choices),
   });
+
+  // These fields are far down the sheet, where their own messages can be out of sight.
+  const {year, sources} = formState.errors;
+  const farError = year?.min ?? year?.max ?? sources;
 
   const applyAndClose = (chosen: MarketChoices) => {
     onApply(chosen);
@@ -67,18 +72,21 @@ export const MarketFiltersSheet = ({
       // Closing keeps what was chosen, unless it cannot be searched for.
       onClose={() => handleSubmit(applyAndClose, onClose)()}
       footer={
-        <View style={styles.actions}>
-          <Button
-            kind="secondary"
-            label={t('filters.reset')}
-            onPress={() => reset(asTyped(noChoices()))}
-          />
-          <Button
-            label={t('filters.apply')}
-            onPress={handleSubmit(applyAndClose)}
-            style={styles.apply}
-          />
-        </View>
+        <>
+          <FailureText error={farError?.message} />
+          <View style={styles.actions}>
+            <Button
+              kind="secondary"
+              label={t('filters.reset')}
+              onPress={() => reset(asTyped(noChoices()))}
+            />
+            <Button
+              label={t('filters.apply')}
+              onPress={handleSubmit(applyAndClose)}
+              style={styles.apply}
+            />
+          </View>
+        </>
       }>
       <RangeFields
         control={control}

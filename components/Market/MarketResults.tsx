@@ -2,7 +2,7 @@ import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingG
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useMarketSearch} from '../../lib/Services/marketService';
@@ -34,132 +34,135 @@ interface MarketResultsProps {
   onChangeChoices(choices: MarketChoices): void;
 }
 
-export const MarketResults = ({
-  text,
-  choices,
-  sort,
-  onChangeChoices,
-}: MarketResultsProps) => {
-  const {t} = useTranslation(['market', 'common']);
-  const navigation = useNavigation();
-  const showPrice = useShownPrice();
-  const list = useRef<FlashListRef<FoundListing>>(null);
-  const {query, startOver} = useMarketSearch(text, choices, sort);
-  const {data: results, fetchNextPage} = query;
-  const canGoOn =
-    query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
-  const goesOnUnasked = canGoOn && Boolean(results?.isWorthGoingOn);
-  useScrollToTop(list);
+export const MarketResults = memo(
+  ({text, choices, sort, onChangeChoices}: MarketResultsProps) => {
+    const {t} = useTranslation(['market', 'common']);
+    const navigation = useNavigation();
+    const showPrice = useShownPrice();
+    const list = useRef<FlashListRef<FoundListing>>(null);
+    const {query, startOver} = useMarketSearch(text, choices, sort);
+    const {data: results, fetchNextPage} = query;
+    const canGoOn =
+      query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+    const goesOnUnasked = canGoOn && Boolean(results?.isWorthGoingOn);
+    useScrollToTop(list);
 
-  // A list too short to scroll never reaches its end.
-  useEffect(() => {
-    if (goesOnUnasked && results && results.listings.length < SCREENFUL) {
-      fetchNextPage({cancelRefetch: false});
+    // A list too short to scroll never reaches its end.
+    useEffect(() => {
+      if (goesOnUnasked && results && results.listings.length < SCREENFUL) {
+        fetchNextPage({cancelRefetch: false});
+      }
+    }, [fetchNextPage, goesOnUnasked, results]);
+
+    if (!results) {
+      return <LoadState query={query} />;
     }
-  }, [fetchNextPage, goesOnUnasked, results]);
 
-  if (!results) {
-    return <LoadState query={query} />;
-  }
+    const credits = (
+      <View style={styles.credits}>
+        <MarketCredits sources={results.listings.map(({source}) => source)} />
+      </View>
+    );
+    // Few reach the end of a long list, and the marketplaces' notices must be seen.
+    const earlyCreditsAt = results.listings.length > LONG_LIST ? SCREENFUL : -1;
 
-  const credits = (
-    <View style={styles.credits}>
-      <MarketCredits sources={results.listings.map(({source}) => source)} />
-    </View>
-  );
-  // Few reach the end of a long list, and the marketplaces' notices must be seen.
-  const earlyCreditsAt = results.listings.length > LONG_LIST ? SCREENFUL : -1;
-
-  const renderEmpty = () => {
-    if (query.isFetching || goesOnUnasked) {
-      return <Skeleton rows={4} />;
-    }
-    if (results.unavailable.length === choices.sources.length) {
+    const renderEmpty = () => {
+      if (query.isFetching || goesOnUnasked) {
+        return <Skeleton rows={4} />;
+      }
+      if (results.unavailable.length === choices.sources.length) {
+        return (
+          <EmptyState
+            icon={faTriangleExclamation}
+            title={t('common:failedTitle')}
+            hint={t('errors.unavailable')}
+            action={{label: t('common:retry'), onPress: startOver}}
+          />
+        );
+      }
+      const isFiltered =
+        JSON.stringify(choices) !== JSON.stringify(noChoices());
       return (
         <EmptyState
-          icon={faTriangleExclamation}
-          title={t('common:failedTitle')}
-          hint={t('errors.unavailable')}
-          action={{label: t('common:retry'), onPress: startOver}}
+          icon={faMagnifyingGlass}
+          title={t('results.emptyTitle')}
+          hint={t(
+            isFiltered ? 'results.emptyFilteredHint' : 'results.emptyHint',
+          )}
+          action={
+            isFiltered
+              ? {
+                  label: t('results.clearFilters'),
+                  onPress: () => onChangeChoices(noChoices()),
+                }
+              : undefined
+          }
         />
       );
-    }
-    const isFiltered = JSON.stringify(choices) !== JSON.stringify(noChoices());
+    };
+
     return (
-      <EmptyState
-        icon={faMagnifyingGlass}
-        title={t('results.emptyTitle')}
-        hint={t(isFiltered ? 'results.emptyFilteredHint' : 'results.emptyHint')}
-        action={
-          isFiltered
-            ? {
-                label: t('results.clearFilters'),
-                onPress: () => onChangeChoices(noChoices()),
+      <FlashList
+        ref={list}
+        data={results.listings}
+        keyExtractor={listing => listing.id}
+        renderItem={({item, index}) => (
+          <>
+            <ListingRow
+              listing={item}
+              price={showPrice(item.price)}
+              hasAge={sort === 'newest'}
+              onPress={() =>
+                navigation.navigate('Browser', {
+                  url: item.url,
+                  title: item.title,
+                })
               }
-            : undefined
+            />
+            {index === earlyCreditsAt && (
+              <>
+                <Divider />
+                {credits}
+              </>
+            )}
+          </>
+        )}
+        ItemSeparatorComponent={Divider}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onEndReachedThreshold={1.5}
+        onEndReached={() =>
+          goesOnUnasked && fetchNextPage({cancelRefetch: false})
+        }
+        ListHeaderComponent={
+          <ResultNotes
+            results={results}
+            sort={sort}
+            onRetry={startOver}
+            onShowUnconfirmed={() =>
+              onChangeChoices({...choices, showsUnconfirmed: true})
+            }
+          />
+        }
+        ListEmptyComponent={renderEmpty()}
+        ListFooterComponent={
+          <>
+            {canGoOn ? (
+              <Button
+                kind="quiet"
+                label={t('results.loadMore')}
+                onPress={() => fetchNextPage()}
+              />
+            ) : (
+              <ListFooter query={query} />
+            )}
+            {credits}
+          </>
         }
       />
     );
-  };
-
-  return (
-    <FlashList
-      ref={list}
-      data={results.listings}
-      keyExtractor={listing => listing.id}
-      renderItem={({item, index}) => (
-        <>
-          <ListingRow
-            listing={item}
-            price={showPrice(item.price)}
-            hasAge={sort === 'newest'}
-            onPress={() =>
-              navigation.navigate('Browser', {url: item.url, title: item.title})
-            }
-          />
-          {index === earlyCreditsAt && (
-            <>
-              <Divider />
-              {credits}
-            </>
-          )}
-        </>
-      )}
-      ItemSeparatorComponent={Divider}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      onEndReachedThreshold={1.5}
-      onEndReached={() =>
-        goesOnUnasked && fetchNextPage({cancelRefetch: false})
-      }
-      ListHeaderComponent={
-        <ResultNotes
-          results={results}
-          sort={sort}
-          onRetry={startOver}
-          onShowUnconfirmed={() =>
-            onChangeChoices({...choices, showsUnconfirmed: true})
-          }
-        />
-      }
-      ListEmptyComponent={renderEmpty()}
-      ListFooterComponent={
-        <>
-          {canGoOn ? (
-            <Button
-              kind="quiet"
-              label={t('results.loadMore')}
-              onPress={() => fetchNextPage()}
-            />
-          ) : (
-            <ListFooter query={query} />
-          )}
-          {credits}
-        </>
-      }
-    />
-  );
-};
+  },
+);
 
 const styles = StyleSheet.create({
   credits: {padding: space.lg},

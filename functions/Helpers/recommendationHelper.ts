@@ -14,7 +14,7 @@ const MARKDOWN_LINK = /!?\[([^\]]*)\]\([^)]*\)/g;
 const ASIDE = /(?<= )\([^()]*\)/g;
 const TAG = /<\/?[a-z][^>]*>/gi;
 const ADDRESS =
-  /\b(?:[a-z][a-z\d+.-]*:\/\/|www\.|mailto:|tel:)\S+|(?:[\w+.-]+@)?(?:[a-z\d-]*[a-z][a-z\d-]*\.)+[a-z]{2,}\b(?:[/?#]\S*)?/gi;
+  /\b(?:[a-z][a-z\d+.-]*:\/\/|www\.|mailto:|tel:)\S+|(?:[\w+.-]+@)?(?:[a-z\d-]+\.)+[a-z]{2,}\b(?:[/?#]\S*)?/gi;
 
 /** Initials (F.P.Journe) and references (15500ST.OO.1220ST.01) only look like host names. */
 const isAddress = (found: string) =>

@@ -22,6 +22,9 @@ export const SEARCH_LIMITS: [RateLimit, RateLimit] = [
   {name: 'marketDay', most: 400, windowMs: DAY, reason: 'market/dailyLimit'},
 ];
 
+// Accounts are free, so those used from one address also share a limit.
+const ADDRESS_LIMIT = {...SEARCH_LIMITS[1], name: 'marketAddress', most: 1000};
+
 type SearchRequest = Omit<PageRequest, 'isBulk'>;
 
 /** Resolves to null when the source is unavailable. */
@@ -92,11 +95,12 @@ export function createPageReader(
     if (kept) {
       return kept;
     }
-    await (allowance ??= Promise.all(
-      SEARCH_LIMITS.map(limit =>
+    await (allowance ??= Promise.all([
+      ...SEARCH_LIMITS.map(limit =>
         spendAllowance(context, limit, uid ?? address),
       ),
-    ));
+      uid && spendAllowance(context, ADDRESS_LIMIT, address),
+    ]));
     return fetchAndKeep(context, source, request, ref);
   };
 }
