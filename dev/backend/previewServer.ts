@@ -1,61 +1,29 @@
-import {resolve} from 'node:path';
-import react from '@vitejs/plugin-react';
-import {build, createServer, preview, type InlineConfig} from 'vite';
-import {HOST} from '../addresses';
-import {ports, runFolder} from './environment';
+import {execFile} from 'node:child_process';
+import {promisify} from 'node:util';
+import {startProgram} from './program';
 
-// Libraries ship their own browser files beside the native ones.
-const EXTENSIONS = [
-  '.web.tsx',
-  '.web.ts',
-  '.web.js',
-  '.tsx',
-  '.ts',
-  '.mjs',
-  '.js',
-  '.json',
+const viteArgs = (command: string) => [
+  'node_modules/vite/bin/vite.js',
+  command,
+  '--config=dev/vite.config.mts',
 ];
 
-function viteConfig(isDevelopment: boolean): InlineConfig {
-  const address = {host: HOST, port: ports.preview, strictPort: true};
-  return {
-    configFile: false,
-    envDir: false,
-    root: 'dev/preview',
-    cacheDir: resolve(runFolder, 'node_modules/.vite'),
-    logLevel: 'error',
-    plugins: [react()],
-    define: {__DEV__: String(isDevelopment), global: 'globalThis'},
-    resolve: {
-      alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
-      extensions: EXTENSIONS,
-    },
-    optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}}},
-    build: {
-      outDir: resolve(runFolder, 'preview'),
-      emptyOutDir: true,
-      minify: false,
-      reportCompressedSize: false,
-    },
-    server: {
-      ...address,
-      forwardConsole: false,
-      warmup: {clientFiles: ['./main.tsx']},
-    },
-    preview: address,
-  };
+function serveWith(command: string) {
+  return startProgram({
+    name: 'preview',
+    command: process.execPath,
+    args: viteArgs(command),
+    readyWhen: /Local/,
+  });
 }
 
 /** Reloads as the source changes. */
-export async function startLivePreview() {
-  await (await createServer(viteConfig(true))).listen();
+export function startLivePreview() {
+  return serveWith('dev');
 }
 
 /** Built once with React's production code, for tests and timing. */
 export async function startBuiltPreview() {
-  const {NODE_ENV} = process.env;
-  await build(viteConfig(false));
-  await preview(viteConfig(false));
-  // Vite sets this for the whole process, and the test runners would inherit it.
-  process.env.NODE_ENV = NODE_ENV ?? 'test';
+  await promisify(execFile)(process.execPath, viteArgs('build'));
+  await serveWith('preview');
 }
