@@ -1,6 +1,7 @@
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
+import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
@@ -11,6 +12,7 @@ import {createQueryClient} from './lib/Services/queryService';
 import {RuntimeContext} from './lib/Services/runtimeService';
 import {createStore} from './lib/Store/store';
 import {i18n} from './locales/i18n';
+import {IsDarkContext} from './styles/theme';
 import type {Runtime} from './types/runtime';
 
 interface AppProps {
@@ -21,6 +23,7 @@ export const App = ({runtime}: AppProps) => {
   const [{store, persistor}] = useState(createStore);
   const [queryClient] = useState(createQueryClient);
   const [offlineCopy] = useState(createOfflineCopy);
+  const isDark = useColorScheme() === 'dark';
 
   return (
     <RuntimeContext value={runtime}>
@@ -32,7 +35,9 @@ export const App = ({runtime}: AppProps) => {
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <PersistGate persistor={persistor}>
-                  <AppShell />
+                  <IsDarkContext value={isDark}>
+                    <AppShell />
+                  </IsDarkContext>
                 </PersistGate>
               </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -1,8 +1,12 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 import {darkColors, lightColors, type Colors} from './tokens';
 
+// App listens to the system once. useColorScheme here would add a listener for every text and icon.
+export const IsDarkContext = createContext(false);
+
 export function useIsDark() {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {
