@@ -5,13 +5,17 @@ import {decodeText, parseTable} from '../../functions/Helpers/tableHelper';
 import {MINUTE} from '../../lib/Helpers/timeHelper';
 import type {StockItem} from './listings';
 
+const withoutSymbol = (price: string) => price.replace(/\p{Sc}/u, '');
+
 /** The rows of a CSV file as eBay stock. Their titles stand for the sellers' forms. */
 export function readListingsFile(path: string): StockItem[] {
   const rows = parseTable(decodeText(readFileSync(path)), {
     columns: {title: ['name'], price: ['amount'], currency: [], brand: []},
     required: ['title', 'price', 'currency'],
   });
-  const readAmount = createNumberReader(rows.map(({cells}) => cells.price));
+  const readAmount = createNumberReader(
+    rows.map(({cells}) => withoutSymbol(cells.price)),
+  );
 
   function readRow({cells, problem}: (typeof rows)[number], index: number) {
     if (problem || !cells.title || !/^[a-z]{3}$/i.test(cells.currency)) {
@@ -22,7 +26,7 @@ export function readListingsFile(path: string): StockItem[] {
       title: cells.title,
       tags: cells.brand,
       price: {
-        amount: readAmount(cells.price),
+        amount: readAmount(withoutSymbol(cells.price)),
         currency: cells.currency.toUpperCase(),
       },
       shippingUsd: 0,

@@ -23,7 +23,11 @@ export const SEARCH_LIMITS: [RateLimit, RateLimit] = [
 ];
 
 // Accounts are free, so those used from one address also share a limit.
-const ADDRESS_LIMIT = {...SEARCH_LIMITS[1], name: 'marketAddress', most: 1000};
+export const ADDRESS_LIMIT = {
+  ...SEARCH_LIMITS[1],
+  name: 'marketAddress',
+  most: 1000,
+};
 
 type SearchRequest = Omit<PageRequest, 'isBulk'>;
 

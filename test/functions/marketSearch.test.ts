@@ -1,5 +1,8 @@
 import {MARKET_PER_USD} from '../../dev/samples/listings';
-import {SEARCH_LIMITS} from '../../functions/Services/listingCacheService';
+import {
+  ADDRESS_LIMIT,
+  SEARCH_LIMITS,
+} from '../../functions/Services/listingCacheService';
 import {collectListings} from '../../functions/Services/marketplacesService';
 import {searchMarket} from '../../functions/Services/marketSearchService';
 import {spendAllowance} from '../../functions/Services/rateLimitService';
@@ -216,6 +219,17 @@ test('a caller past the limit is refused new searches, but not cached ones, and 
   expect(availableIn(await search(context, {text: 'Omega'}))).toEqual(
     MARKET_SOURCES,
   );
+});
+
+test('accounts on one address share a limit', async () => {
+  const {context} = await startMarket();
+  await spendAllowance(context, ADDRESS_LIMIT, 'shared');
+  const [spent] = await context.db.collection('rateLimits').listDocuments();
+  await spent.update({count: ADDRESS_LIMIT.most - 1});
+  await search(context, {}, {uid: 'first', address: 'shared'});
+  await expect(
+    search(context, {text: 'Omega'}, {uid: 'second', address: 'shared'}),
+  ).rejects.toThrow('market/dailyLimit');
 });
 
 test('searches leave the nightly job its reserve of the daily quota', async () => {

@@ -13,7 +13,7 @@ function read(text) {
 
 test.each([
   'title,price,currency\n"Tudor, blue dial",2450.5,EUR\n',
-  '\ufeffCurrency;Title;Price\r\neur;Tudor, blue dial;2.450,50\r\n',
+  '\ufeffCurrency;Title;Price\r\neur;Tudor, blue dial;2.450,50 €\r\n',
 ])('a listings file is read as it was saved: %j', text => {
   expect(read(text)).toMatchObject([
     {
