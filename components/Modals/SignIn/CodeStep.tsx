@@ -18,7 +18,7 @@ import {
 import {Button} from '../../Common/Button';
 import {FailureText} from '../../Common/FailureText';
 import {FormField} from '../../Common/FormField';
-import {StepHeading} from './StepHeading';
+import {LogoHeading} from '../../Common/LogoHeading';
 
 interface CodeStepProps {
   request: CodeRequest;
@@ -44,7 +44,7 @@ export const CodeStep = ({request, onStep}: CodeStepProps) => {
 
   return (
     <>
-      <StepHeading
+      <LogoHeading
         title={t('codeTitle')}
         hint={t('codeSent', {
           email: request.email,

@@ -14,7 +14,7 @@ import {Button} from '../../Common/Button';
 import {FailureText} from '../../Common/FailureText';
 import {FormField} from '../../Common/FormField';
 import {Segments} from '../../Common/Segments';
-import {StepHeading} from './StepHeading';
+import {LogoHeading} from '../../Common/LogoHeading';
 
 const MODES = {
   code: {method: 'code', password: z.string(), submit: 'sendCode'},
@@ -66,7 +66,7 @@ export const CredentialsStep = ({onStep}: CredentialsStepProps) => {
 
   return (
     <>
-      <StepHeading title={t('welcomeTitle')} hint={t('welcomeHint')} />
+      <LogoHeading title={t('welcomeTitle')} hint={t('welcomeHint')} />
       <Segments
         options={[
           {value: 'code', label: t('byCode')},

@@ -7,7 +7,7 @@ import {useSetPassword, type OnStep} from '../../../lib/Services/signInService';
 import {newPasswordSchema} from '../../../types/account';
 import {Button} from '../../Common/Button';
 import {FormField} from '../../Common/FormField';
-import {StepHeading} from './StepHeading';
+import {LogoHeading} from '../../Common/LogoHeading';
 
 interface NewPasswordStepProps {
   user: User;
@@ -26,7 +26,7 @@ export const NewPasswordStep = ({user, onStep}: NewPasswordStepProps) => {
 
   return (
     <>
-      <StepHeading title={t('passwordTitle')} />
+      <LogoHeading title={t('passwordTitle')} />
       <FormField
         control={control}
         name="password"

@@ -20,7 +20,7 @@ import {CheckRow} from '../../Common/CheckRow';
 import {FailureText} from '../../Common/FailureText';
 import {FormField} from '../../Common/FormField';
 import {AvatarPicker} from '../Photo/AvatarPicker';
-import {StepHeading} from './StepHeading';
+import {LogoHeading} from '../../Common/LogoHeading';
 
 interface ProfileStepProps {
   user: User;
@@ -40,7 +40,7 @@ export const ProfileStep = ({user, onStep}: ProfileStepProps) => {
 
   return (
     <>
-      <StepHeading title={t('setupTitle')} hint={t('setupHint')} />
+      <LogoHeading title={t('setupTitle')} hint={t('setupHint')} />
       {media && (
         <View style={styles.avatar}>
           <AvatarPicker
