@@ -12,8 +12,10 @@
       return isText(value, 2000) && value.matches('https?://.+');
     }
 
+    // Rules cannot loop, but only a list of strings survives being joined and split.
     function isTagList(value) {
-      return value is list && value.size() <= 20 && value.join('').size() <= 2560;
+      return value is list && value.size() <= 20 && value.join('').size() <= 2560
+        && (value == [] || value.join(' ').split(' ') == value);
     }
 
     function isSavedNews(data) {

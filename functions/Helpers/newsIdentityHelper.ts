@@ -4,7 +4,7 @@ import type {FeedEntry} from './feedHelper';
 import {webAddress} from './feedMarkupHelper';
 import {hashOf} from './hashHelper';
 
-export const MOST_ENTRIES = 300;
+const MOST_ENTRIES = 300;
 
 const THREAD_NUMBERS = [
   // XenForo, whose slug may itself start with a number
@@ -32,7 +32,7 @@ const shortHashOf = (...parts: unknown[]) =>
 const siteOf = (url: URL) => url.host.replace(/^www\./, '');
 
 /** For comparing only: the stored link stays as it was published. */
-export function normaliseLink(link: string): string {
+function normaliseLink(link: string): string {
   const url = new URL(link);
   const query = [...url.searchParams]
     .filter(([name]) => !/^utm_/i.test(name))

@@ -46,7 +46,7 @@ interface Change {
 
 type Headline = Pick<
   NewsItem,
-  'id' | 'sourceId' | 'title' | 'publishedAt' | 'brandIds' | 'storyId'
+  'id' | 'sourceId' | 'type' | 'title' | 'publishedAt' | 'brandIds' | 'storyId'
 >;
 
 const itemPath = (id: string) => `newsItems/${id}`;
@@ -69,9 +69,10 @@ function recentHeadlines(items: Headline[], now: number): Headline[] {
   return [...new Map(items.map(item => [item.id, item])).values()]
     .filter(item => item.publishedAt >= now - HEADLINES_KEPT_MS)
     .sort(newestFirst)
-    .map(({id, sourceId, title, publishedAt, brandIds, storyId}) => ({
+    .map(({id, sourceId, type, title, publishedAt, brandIds, storyId}) => ({
       id,
       sourceId,
+      type,
       title,
       publishedAt,
       brandIds,

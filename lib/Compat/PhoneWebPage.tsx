@@ -35,7 +35,7 @@ export const PhoneWebPage = ({
   };
 
   return (
-    <WebView
+    <WebView<object>
       source={source}
       accessibilityLabel={label}
       originWhitelist={EVERY_ORIGIN}

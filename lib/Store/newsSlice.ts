@@ -5,7 +5,7 @@ import {muteKey} from '../Helpers/newsHelper';
 const READ_ITEMS_KEPT = 2000;
 const VIEWS_KEPT = 20;
 
-export interface NewsChips extends NewsFilter {
+interface NewsChips extends NewsFilter {
   /** The watchlist's brands take the place of `brandIds`. */
   isMyWatches: boolean;
 }
