@@ -20,6 +20,7 @@ import {OriginFace, PinFace} from './PinFace';
 import {StillMap} from './StillMap';
 
 const FITTED_WHEN_NONE_IS_NEAR = 3;
+const OUTLIER_FACTOR = 4;
 const LEAST_RESULTS_KM = 1;
 const LEAST_CLUSTER_KM = 0.15;
 // The card's room is kept from the start, so that the map holds still when it opens.
@@ -30,12 +31,16 @@ interface DealerMapProps extends ResultsProps {
   originName: string;
 }
 
+/** The near ones, without an outlier that would squeeze them all into one pin. */
 function dealersToFit(results: NearbyDealer[], selectedId?: string) {
-  const count =
-    results.filter(({km}) => km <= NEAR_KM).length || FITTED_WHEN_NONE_IS_NEAR;
-  return results
-    .map(({dealer}) => dealer)
-    .filter(({id}, rank) => rank < count || id === selectedId);
+  const near = results.filter(({km}) => km <= NEAR_KM);
+  const candidates =
+    near.length > 0 ? near : results.slice(0, FITTED_WHEN_NONE_IS_NEAR);
+  const usualKm = candidates[Math.floor(candidates.length / 2)]?.km ?? 0;
+  return [
+    ...candidates.filter(({km}) => km <= Math.max(usualKm, 1) * OUTLIER_FACTOR),
+    ...results.filter(({dealer}) => dealer.id === selectedId),
+  ].map(({dealer}) => dealer);
 }
 
 const SizedMap = ({
@@ -146,17 +151,13 @@ const SizedMap = ({
         style={styles.cards}
         contentContainerStyle={styles.cardsContent}>
         {cards.length !== 1 && (
-          <AppText
-            variant="detail"
-            color="muted"
-            isCentered
-            style={styles.hint}>
+          <AppText variant="caption" color="muted" style={styles.hint}>
             {cards.length > 1
               ? t('pins.several', {count: cards.length})
               : t('pins.hint')}
           </AppText>
         )}
-        {cards.map(card => (
+        {(cards.length > 0 ? cards : results.slice(0, 1)).map(card => (
           <DealerRow key={card.dealer.id} {...card} {...rowProps} />
         ))}
       </ScrollView>
@@ -190,5 +191,9 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
   },
   cardsContent: {flexGrow: 1, justifyContent: 'center'},
-  hint: {paddingHorizontal: space.lg, paddingTop: space.xs},
+  hint: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    marginBottom: -space.sm,
+  },
 }));

@@ -11,8 +11,8 @@ import {space} from '../../styles/tokens';
 import type {ScreenProps} from '../../types/navigation';
 import type {City} from '../../types/place';
 import {Button} from '../Common/Button';
+import {Chip} from '../Common/Chip';
 import {EmptyState} from '../Common/EmptyState';
-import {IconButton} from '../Common/IconButton';
 import {LoadState} from '../Common/LoadState';
 import {SearchField} from '../Common/SearchField';
 import {Skeleton} from '../Common/Skeleton';
@@ -120,13 +120,16 @@ export const DealersScreen = (screen: ScreenProps<'Dealers'>) => {
       <View style={styles.searchRow}>
         <SearchField
           label={t('search')}
+          placeholder={t('searchHint')}
           value={text ?? ''}
           onChangeText={setText}
           onFocus={() => setText(text ?? '')}
           style={styles.fill}
         />
         {text === null ? (
-          <IconButton
+          <Chip
+            role="button"
+            isSelected={!city && Boolean(origin)}
             icon={faLocationArrow}
             label={t('nearMe')}
             onPress={handleNearMe}
@@ -149,9 +152,8 @@ const styles = StyleSheet.create({
   searchRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
     paddingTop: space.md,
     paddingBottom: space.xs,
   },

@@ -13,8 +13,8 @@ export const Note = ({text}: NoteProps) => {
   const styles = useStyles();
   return (
     <View aria-live="polite" style={styles.note}>
-      <Icon icon={faCircleInfo} color="onChip" size={14} />
-      <AppText variant="detail" color="onChip" style={styles.text}>
+      <Icon icon={faCircleInfo} color="action" size={14} />
+      <AppText variant="detail" style={styles.text}>
         {text}
       </AppText>
     </View>
@@ -28,7 +28,7 @@ const useStyles = makeStyles(colors => ({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    backgroundColor: colors.chip,
+    backgroundColor: colors.sunken,
   },
   text: {flex: 1},
 }));

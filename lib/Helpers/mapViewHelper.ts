@@ -149,13 +149,13 @@ export function placeLabels(towns: City[], pins: Coordinates[], view: MapView) {
       width: (name.length + 1) * LETTER_WIDTH,
       height: LABEL_HEIGHT,
     };
-    const label = [0, 1, -1]
+    const label = [0, 1, -1, 1.5, -1.5]
       .map(steps => ({name, x, y: y + steps * PIN_WIDTH, ...size}))
+      .filter(box => box.y > LABEL_HEIGHT && box.y < view.height - FIT_MARGIN)
       .find(box => !pinBoxes.some(pin => collide(box, pin)));
     if (
       label &&
       Math.min(x, view.width - x) * 2 > label.width &&
-      Math.min(label.y, view.height - label.y) > FIT_MARGIN &&
       !labels.some(other => other.name === name || collide(label, other))
     ) {
       labels.push(label);

@@ -7,7 +7,8 @@ export function shopWords(text: string): string[] {
 }
 
 export function searchTextOf({name, town, city}: Shop): string {
-  return ['', ...new Set(shopWords(`${name} ${town} ${city}`))].join(' ');
+  const words = [...shopWords(`${name} ${town} ${city}`), ...wordsOf(name)];
+  return ['', ...new Set(words)].join(' ');
 }
 
 /** Each typed word must start a word of the shop's name or town. */

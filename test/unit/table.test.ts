@@ -56,3 +56,11 @@ test('the separator and the line ending never change the cells', () => {
     ),
   );
 });
+
+test('marks the row in which a long file was cut off, but not a short typed row', () => {
+  const lastProblem = text => parseTable(text, SHAPE).at(-1).problem;
+  const long = `name,lat,note\n${'A,46.25,ok\n'.repeat(20)}`;
+  expect(lastProblem(`${long}B,4`)).toBe('the file ends in the middle of it');
+  expect(lastProblem(`${long}B,47\n`)).toBeUndefined();
+  expect(lastProblem('name,lat,note\nA,46,ok\nB,47')).toBeUndefined();
+});
