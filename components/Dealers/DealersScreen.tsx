@@ -77,7 +77,7 @@ export const DealersScreen = (screen: ScreenProps<'Dealers'>) => {
         />
       );
     }
-    if (text !== null || (position.isError && !position.isFetching)) {
+    if (text !== null || (!city && position.isError && !position.isFetching)) {
       return (
         <PlaceSearch
           directory={directory}
