@@ -24,7 +24,7 @@ const OUTLIER_FACTOR = 4;
 const LEAST_RESULTS_KM = 1;
 const LEAST_CLUSTER_KM = 0.15;
 // The card's room is kept from the start, so that the map holds still when it opens.
-const CARD_HEIGHT = 136;
+const CARD_HEIGHT = 140;
 
 interface DealerMapProps extends ResultsProps {
   origin: Coordinates;
@@ -41,6 +41,14 @@ function dealersToFit(results: NearbyDealer[], selectedId?: string) {
     ...candidates.filter(({km}) => km <= Math.max(usualKm, 1) * OUTLIER_FACTOR),
     ...results.filter(({dealer}) => dealer.id === selectedId),
   ].map(({dealer}) => dealer);
+}
+
+/** Open now finds its results afresh each minute, which must not pull a dragged map back. */
+function useSameRegion({lat, lng, latSpan, lngSpan}: MapRegion) {
+  return useMemo(
+    () => ({lat, lng, latSpan, lngSpan}),
+    [lat, lng, latSpan, lngSpan],
+  );
 }
 
 const SizedMap = ({
@@ -62,16 +70,14 @@ const SizedMap = ({
   );
   const [dragged, setDragged] = useState<{from: MapRegion; to: MapRegion}>();
 
-  const fitted = useMemo(
-    () =>
-      focus.cluster
-        ? fitRegion(focus.cluster, size, LEAST_CLUSTER_KM)
-        : fitRegion(
-            [origin, ...dealersToFit(results, focus.selectedId)],
-            size,
-            LEAST_RESULTS_KM,
-          ),
-    [focus, origin, results, size],
+  const fitted = useSameRegion(
+    focus.cluster
+      ? fitRegion(focus.cluster, size, LEAST_CLUSTER_KM)
+      : fitRegion(
+          [origin, ...dealersToFit(results, focus.selectedId)],
+          size,
+          LEAST_RESULTS_KM,
+        ),
   );
   const clustersIn = useMemo(
     () => clusterPins(results.map(({dealer}) => dealer)),
@@ -193,7 +199,6 @@ const useStyles = makeStyles(colors => ({
   cardsContent: {flexGrow: 1, justifyContent: 'center'},
   hint: {
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    marginBottom: -space.sm,
+    paddingTop: space.sm,
   },
 }));

@@ -1,8 +1,9 @@
 import type {Dealer, DirectoryCopy} from '../../types/dealer';
 import type {Coordinates} from '../../types/position';
-import {indexByDistance, kmBetween} from './geoHelper';
+import {kmBetween} from './geoHelper';
+import {scanByDistance} from './nearestScanHelper';
 import {once} from './onceHelper';
-import {openingOf, type WorldClock} from './openingHelper';
+import {isOpenAt, type WorldClock} from './openingHelper';
 import {matchesTyped} from './shopSearchHelper';
 import {groupTowns} from './townHelper';
 
@@ -20,7 +21,7 @@ export function indexDirectory({dealers, manifest}: DirectoryCopy) {
   return {
     dealers,
     sources: manifest.sources,
-    nearest: indexByDistance(dealers),
+    ...scanByDistance(dealers),
     brandCounts: once(() => countByBrand(dealers)),
     towns: once(() => groupTowns(dealers)),
   };
@@ -47,7 +48,7 @@ function matches(dealer: Dealer, {brandIds, dealerIds, openAt}: DealerFilter) {
     (brandIds.length === 0 ||
       brandIds.some(id => dealer.brandIds.includes(id))) &&
     (!dealerIds || dealerIds.includes(dealer.id)) &&
-    (!openAt || openingOf(dealer, openAt)?.isOpen === true)
+    (!openAt || isOpenAt(dealer, openAt))
   );
 }
 
@@ -59,7 +60,7 @@ export function findNearest(
   most: number,
 ): NearbyDealer[] {
   return directory
-    .nearest(origin, {most, accepts: dealer => matches(dealer, filter)})
+    .nearest(origin, most, dealer => matches(dealer, filter))
     .map(dealer => ({dealer, km: kmBetween(origin, dealer)}));
 }
 
@@ -75,12 +76,13 @@ export function countUnknownHours(
   }
   const [firstOpen] = findNearest(directory, origin, filter, 1);
   const reachKm = Math.max(NEAR_KM, firstOpen?.km ?? Infinity);
-  return directory.dealers.filter(
+  return directory.countWithin(
+    origin,
+    reachKm,
     dealer =>
-      matches(dealer, anyHours) &&
-      kmBetween(origin, dealer) <= reachKm &&
-      !openingOf(dealer, openAt),
-  ).length;
+      (!dealer.week || openAt(dealer.timeZone) === null) &&
+      matches(dealer, anyHours),
+  );
 }
 
 export function searchShops(
@@ -91,6 +93,6 @@ export function searchShops(
 ): Dealer[] {
   const accepts = matchesTyped(text);
   return origin
-    ? directory.nearest(origin, {most, accepts})
+    ? directory.nearest(origin, most, accepts)
     : directory.dealers.filter(accepts).slice(0, most);
 }

@@ -8,9 +8,11 @@ export function once<T>(build: () => T): () => T {
 export function remembered<Input, Output>(work: (input: Input) => Output) {
   const outputs = new Map<Input, Output>();
   return (input: Input) => {
-    if (!outputs.has(input)) {
-      outputs.set(input, work(input));
+    let output = outputs.get(input);
+    if (output === undefined && !outputs.has(input)) {
+      output = work(input);
+      outputs.set(input, output);
     }
-    return outputs.get(input) as Output;
+    return output as Output;
   };
 }

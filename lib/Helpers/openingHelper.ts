@@ -66,6 +66,23 @@ export function worldClockAt(now: number): WorldClock {
   return remembered(timeZone => readClock(timeZone, now));
 }
 
+/** Positive only within the span, which may have begun last week. */
+const minutesLeft = (span: Week[number], minute: number) =>
+  span[1] - (minute < span[0] ? minute + WEEK_MINUTES : minute);
+
+/** Quick enough to ask of every dealer. */
+export function isOpenAt(
+  {week, timeZone}: Pick<Shop, 'week' | 'timeZone'>,
+  clock: WorldClock,
+): boolean {
+  const minute = week && clock(timeZone);
+  return (
+    week !== null &&
+    minute !== null &&
+    week.some(span => minutesLeft(span, minute) > 0)
+  );
+}
+
 /** Null when nothing can be claimed. */
 export function openingOf(
   {week, timeZone}: Pick<Shop, 'week' | 'timeZone'>,
@@ -79,7 +96,7 @@ export function openingOf(
     if (closes - opens >= WEEK_MINUTES) {
       return {isOpen: true};
     }
-    const left = closes - (minute < opens ? minute + WEEK_MINUTES : minute);
+    const left = minutesLeft([opens, closes], minute);
     if (left > 0) {
       const day = left > DAY_MINUTES ? weekdayAt(closes - 1) : undefined;
       return {isOpen: true, change: {day, time: closingTimeAt(closes)}};
