@@ -16,7 +16,7 @@ import {useSourceStatuses} from '../../lib/Services/newsArchiveService';
 import {chipsCleared} from '../../lib/Store/newsSlice';
 import {useChoice} from '../../lib/Store/store';
 import {makeStyles} from '../../styles/theme';
-import {radius, space} from '../../styles/tokens';
+import {radius, space, TOUCH_TARGET} from '../../styles/tokens';
 import type {NewsType} from '../../types/news';
 import {AppText} from '../Common/AppText';
 import {Button} from '../Common/Button';
@@ -24,17 +24,26 @@ import {EmptyState} from '../Common/EmptyState';
 import {Icon} from '../Common/Icon';
 import {Tappable} from '../Common/Tappable';
 
-export const CaughtUpLine = () => {
+interface CaughtUpLineProps {
+  /** At the top, with arrivals waiting, the line only keeps its room for their button. */
+  isBlank: boolean;
+}
+
+export const CaughtUpLine = ({isBlank}: CaughtUpLineProps) => {
   const {t} = useTranslation('news');
   const styles = useStyles();
   return (
     <View style={[styles.strip, styles.caughtUp]}>
-      <View style={styles.rule} />
-      <Icon icon={faCircleCheck} color="accent" />
-      <AppText variant="label" color="accent">
-        {t('feed.caughtUp')}
-      </AppText>
-      <View style={styles.rule} />
+      {!isBlank && (
+        <>
+          <View style={styles.rule} />
+          <Icon icon={faCircleCheck} color="accent" />
+          <AppText variant="label" color="accent">
+            {t('feed.caughtUp')}
+          </AppText>
+          <View style={styles.rule} />
+        </>
+      )}
     </View>
   );
 };
@@ -134,12 +143,12 @@ const useStyles = makeStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  caughtUp: {paddingVertical: 14},
+  caughtUp: {minHeight: TOUCH_TARGET + space.md},
   rule: {flex: 1, height: 1, backgroundColor: colors.accent, opacity: 0.4},
   words: {flex: 1},
   arrivals: {
     position: 'absolute',
-    top: space.md,
+    top: space.md / 2,
     alignSelf: 'center',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,

@@ -104,9 +104,9 @@ export const StoryFeed = ({filter}: StoryFeedProps) => {
         data={rows}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        renderItem={({item: row}) =>
+        renderItem={({item: row, index}) =>
           row === CAUGHT_UP ? (
-            <CaughtUpLine />
+            <CaughtUpLine isBlank={index === 0 && feed.arrivals.count > 0} />
           ) : (
             <StoryCard
               lead={row.lead}

@@ -1,5 +1,11 @@
+import http, {type IncomingMessage} from 'node:http';
+import https from 'node:https';
 import {isIP} from 'node:net';
+import {pipeline} from 'node:stream';
+import {createGunzip} from 'node:zlib';
+import {withDeadline} from '../../lib/Helpers/deadlineHelper';
 import {SECOND} from '../../lib/Helpers/timeHelper';
+import {Failure} from '../../types/failure';
 import {FeedFailure} from '../Helpers/feedFailure';
 import {readFeed, type FeedEntry} from '../Helpers/feedHelper';
 import {webAddress} from '../Helpers/feedMarkupHelper';
@@ -11,6 +17,7 @@ const PERMANENT_REDIRECTS = [301, 308];
 const REDIRECTS = [...PERMANENT_REDIRECTS, 302, 303, 307];
 const HEADERS = {
   'User-Agent': 'Dialtide/1.0 (watch news feed reader)',
+  'Accept-Encoding': 'gzip',
   Accept:
     'application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8',
 };
@@ -27,9 +34,9 @@ interface FeedAnswer {
   movedTo?: string;
 }
 
-function failureOf({status, headers}: Response) {
+function failureOf({statusCode: status = 0, headers}: IncomingMessage) {
   const message = `The server answered ${status}.`;
-  const retryAfter = headers.get('retry-after');
+  const retryAfter = headers['retry-after'];
   if (status === 429 || (status === 503 && retryAfter)) {
     return new FeedFailure('rateLimited', message, retryAfter);
   }
@@ -40,8 +47,8 @@ function failureOf({status, headers}: Response) {
 }
 
 /** A publisher must not be able to steer the server toward its own network. */
-function nextAddress(location: string | null, from: string) {
-  const address = webAddress(location ?? undefined, from);
+function nextAddress(location: string | undefined, from: string) {
+  const address = webAddress(location, from);
   const host = address ? new URL(address).hostname.replace(/\.$/, '') : '';
   const isPublicName =
     !isIP(host) && /\.(?!(internal|local|localhost)$)[\w-]+$/.test(host);
@@ -52,11 +59,17 @@ function nextAddress(location: string | null, from: string) {
 }
 
 /** Counts bytes after decompression, whatever the headers claim. */
-async function readBody({body}: Response) {
-  const chunks: Uint8Array[] = [];
+async function readBody(response: IncomingMessage) {
+  // The pipeline's errors surface in the loop below.
+  const body: AsyncIterable<Buffer> = /gzip/i.test(
+    response.headers['content-encoding'] ?? '',
+  )
+    ? pipeline(response, createGunzip(), () => {})
+    : response;
+  const chunks: Buffer[] = [];
   let size = 0;
   try {
-    for await (const chunk of body ?? []) {
+    for await (const chunk of body) {
       size += chunk.length;
       if (size >= MOST_MEGABYTES * 1e6) {
         throw new FeedFailure('tooLarge', `It is over ${MOST_MEGABYTES} MB.`);
@@ -73,63 +86,70 @@ async function readBody({body}: Response) {
 
 async function follow(
   feedUrl: string,
-  {etag, lastModified}: Validators,
-  signal: AbortSignal,
+  get: (address: string) => Promise<IncomingMessage>,
+): Promise<FeedAnswer | null> {
+  let address = feedUrl;
+  let isPermanent = true;
+  for (let hops = 0; hops <= MOST_REDIRECTS; hops++) {
+    const response = await get(address);
+    const {statusCode: status = 0, headers} = response;
+    if (status < 300) {
+      return {
+        entries: readFeed(await readBody(response), {
+          feedUrl: address,
+          charset: headers['content-type']?.match(
+            /charset=["']?([\w-]+)/i,
+          )?.[1],
+        }),
+        validators: {
+          etag: headers.etag,
+          lastModified: headers['last-modified'],
+        },
+        movedTo: hops > 0 && isPermanent ? address : undefined,
+      };
+    }
+    if (status === 304) {
+      response.resume();
+      return null;
+    }
+    response.destroy();
+    if (!REDIRECTS.includes(status)) {
+      throw failureOf(response);
+    }
+    isPermanent &&= PERMANENT_REDIRECTS.includes(status);
+    address = nextAddress(headers.location, address);
+  }
+  throw new FeedFailure('unreachable', 'It redirects too many times.');
+}
+
+/**
+ * Null when the feed has not changed. Rejects only with a FeedFailure.
+ * Most answers are an empty 304, which costs far less through node:http than through fetch.
+ */
+export async function fetchFeed(
+  feedUrl: string,
+  {etag, lastModified}: Validators = {},
 ): Promise<FeedAnswer | null> {
   const headers = {
     ...HEADERS,
     ...(etag && {'If-None-Match': etag}),
     ...(lastModified && {'If-Modified-Since': lastModified}),
-    // Without this, fetch adds "no-cache" to a conditional request, and many servers then never answer 304.
-    'Cache-Control': 'max-age=0',
   };
-  let address = feedUrl;
-  let isPermanent = true;
-  for (let hops = 0; hops <= MOST_REDIRECTS; hops++) {
-    const response = await fetch(address, {
-      headers,
-      signal,
-      redirect: 'manual',
+  let request: http.ClientRequest | undefined;
+  const get = (address: string) =>
+    new Promise<IncomingMessage>((resolve, reject) => {
+      const client = address.startsWith('https:') ? https : http;
+      request = client.get(address, {headers}, resolve).on('error', reject);
     });
-    const header = (name: string) => response.headers.get(name) ?? undefined;
-    if (response.ok) {
-      return {
-        entries: readFeed(await readBody(response), {
-          feedUrl: address,
-          charset: header('content-type')?.match(/charset=["']?([\w-]+)/i)?.[1],
-        }),
-        validators: {
-          etag: header('etag'),
-          lastModified: header('last-modified'),
-        },
-        movedTo: hops > 0 && isPermanent ? address : undefined,
-      };
-    }
-    await response.body?.cancel();
-    if (response.status === 304) {
-      return null;
-    }
-    if (!REDIRECTS.includes(response.status)) {
-      throw failureOf(response);
-    }
-    isPermanent &&= PERMANENT_REDIRECTS.includes(response.status);
-    address = nextAddress(response.headers.get('location'), address);
-  }
-  throw new FeedFailure('unreachable', 'It redirects too many times.');
-}
-
-/** Null when the feed has not changed. Rejects only with a FeedFailure. */
-export async function fetchFeed(
-  feedUrl: string,
-  validators: Validators = {},
-): Promise<FeedAnswer | null> {
-  const signal = AbortSignal.timeout(DEADLINE_SECONDS * SECOND);
-  return follow(feedUrl, validators, signal).catch((error: Error) => {
-    if (signal.aborted) {
+  try {
+    return await withDeadline(follow(feedUrl, get), DEADLINE_SECONDS * SECOND);
+  } catch (error) {
+    request?.destroy();
+    if (error instanceof Failure) {
       throw new FeedFailure('slow', `It took over ${DEADLINE_SECONDS} s.`);
     }
     throw error instanceof FeedFailure
       ? error
-      : new FeedFailure('unreachable', String(error.cause ?? error));
-  });
+      : new FeedFailure('unreachable', String(error));
+  }
 }

@@ -4,13 +4,9 @@ import type {FeedProblem} from '../../types/news';
 export class FeedFailure extends Error {
   readonly problem: FeedProblem;
   /** The Retry-After header, as it was sent. */
-  readonly retryAfter: string | null;
+  readonly retryAfter?: string;
 
-  constructor(
-    problem: FeedProblem,
-    message: string,
-    retryAfter: string | null = null,
-  ) {
+  constructor(problem: FeedProblem, message: string, retryAfter?: string) {
     super(message);
     this.problem = problem;
     this.retryAfter = retryAfter;

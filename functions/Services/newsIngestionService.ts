@@ -11,11 +11,11 @@ import type {Job, ServerContext} from '../context';
 import {readFeedDate} from '../Helpers/feedDateHelper';
 import type {FeedFailure} from '../Helpers/feedFailure';
 import type {FeedEntry} from '../Helpers/feedHelper';
-import {storeFeeds} from './newsItemsService';
+import {planWrites} from './newsItemsService';
 import {
   ledgerWrite,
   readLedgers,
-  writeAll,
+  writeInOrder,
   type Write,
 } from './newsLedgerService';
 import {readActiveSources} from './newsSourcesService';
@@ -51,7 +51,7 @@ const hostOf = (state: FetchState) => URL.parse(addressOf(state))?.host;
 function pauseAfter({retryAfter}: FeedFailure, count: number, now: number) {
   const asked = retryAfter?.match(/^\d+$/)
     ? Number(retryAfter) * SECOND
-    : (readFeedDate(retryAfter ?? undefined) ?? now) - now;
+    : (readFeedDate(retryAfter) ?? now) - now;
   return asked > 0
     ? Math.min(asked, LONGEST_ASKED_PAUSE_MS)
     : Math.min(FIRST_PAUSE_MS * 2 ** (count - 1), LONGEST_OWN_PAUSE_MS);
@@ -143,12 +143,12 @@ async function ingest(context: ServerContext) {
     context.now(),
   );
 
-  const {ledgers, ...counts} = await storeFeeds(
+  const {writes, ledgers, ...counts} = await planWrites(
     context,
     checks.flatMap(({source, entries}) => (entries ? [{source, entries}] : [])),
   );
-  // Only now, or a failed write would hide its items behind "not modified".
-  await writeAll(db, [
+  // Items first, or a failed write would hide them behind "not modified".
+  await writeInOrder(db, writes, [
     ledgerWrite(
       'fetches',
       checks.map(({source, state}) => [source.id, state]),

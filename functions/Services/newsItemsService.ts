@@ -1,6 +1,7 @@
 import {Timestamp} from 'firebase-admin/firestore';
-import {distinctWordsOf, newestFirst} from '../../lib/Helpers/newsHelper';
+import {distinctWordsOf} from '../../lib/Helpers/newsHelper';
 import {DAY} from '../../lib/Helpers/timeHelper';
+import {CATALOGUE_PATH, type Catalogue} from '../../types/catalogue';
 import {
   NEWS_LIMITS,
   newsItemSchema,
@@ -16,21 +17,22 @@ import {
   type KeyedEntry,
   type LedgerLine,
 } from '../Helpers/newsIdentityHelper';
-import {assignStories, STORY_WINDOW_MS} from '../Helpers/storyHelper';
+import {
+  joinableHeadlines,
+  recentHeadlines,
+  type Headline,
+} from '../Helpers/recentHeadlinesHelper';
+import {assignStories} from '../Helpers/storyHelper';
 import {readCatalogue} from './catalogueService';
 import {
   ledgerWrite,
   readAll,
   readLedgers,
-  writeAll,
   type Write,
 } from './newsLedgerService';
 
 // Outside every range but All.
 const UNDATED_BACKLOG_AGE = 31 * DAY;
-// Some feeds run days behind, and their reports should still find their story.
-const HEADLINES_KEPT_MS = STORY_WINDOW_MS + 3 * DAY;
-const MOST_HEADLINE_BYTES = 900_000;
 
 export interface FetchedFeed {
   source: NewsSource;
@@ -43,11 +45,6 @@ interface Change {
   /** The date that it gets if it is new. */
   dating: Pick<NewsItem, 'publishedAt' | 'isUndated'>;
 }
-
-type Headline = Pick<
-  NewsItem,
-  'id' | 'sourceId' | 'type' | 'title' | 'publishedAt' | 'brandIds' | 'storyId'
->;
 
 const itemPath = (id: string) => `newsItems/${id}`;
 const ledgerName = (source: NewsSource) => `source-${source.id}`;
@@ -63,31 +60,23 @@ export function newsItemWrite({id, ...item}: NewsItem): Write {
   ];
 }
 
-/** What story grouping compares new items with, in one document so that it costs one read. */
-function recentHeadlines(items: Headline[], now: number): Headline[] {
-  let bytes = 0;
-  return [...new Map(items.map(item => [item.id, item])).values()]
-    .filter(item => item.publishedAt >= now - HEADLINES_KEPT_MS)
-    .sort(newestFirst)
-    .map(({id, sourceId, type, title, publishedAt, brandIds, storyId}) => ({
-      id,
-      sourceId,
-      type,
-      title,
-      publishedAt,
-      brandIds,
-      storyId,
-    }))
-    .filter(headline => {
-      bytes += Buffer.byteLength(JSON.stringify(headline));
-      return bytes < MOST_HEADLINE_BYTES;
-    });
+let lastCatalogue: {version?: Timestamp; content: Catalogue} | undefined;
+
+/** Decoding and indexing the catalogue outweighs a quiet run, so a warm instance keeps it until it changes. */
+async function currentCatalogue(context: ServerContext) {
+  const {db} = context;
+  const [stamp] = await db.getAll(db.doc(CATALOGUE_PATH), {fieldMask: []});
+  const version = stamp?.updateTime;
+  if (!version || !lastCatalogue?.version?.isEqual(version)) {
+    lastCatalogue = {version, content: await readCatalogue(context)};
+  }
+  return lastCatalogue.content;
 }
 
-async function storeChanges(context: ServerContext, changes: Change[]) {
+async function planChanges(context: ServerContext, changes: Change[]) {
   const {db} = context;
   const [catalogue, stored, [headlines = []]] = await Promise.all([
-    readCatalogue(context),
+    currentCatalogue(context),
     readAll(
       db,
       changes.map(({entry}) => itemPath(entry.id)),
@@ -130,24 +119,25 @@ async function storeChanges(context: ServerContext, changes: Change[]) {
   });
 
   const dated = [...fresh.values()].filter(item => !item.isUndated);
-  const storyIds = assignStories(dated, headlines, catalogue);
+  const storyIds = assignStories(
+    dated,
+    joinableHeadlines(headlines, dated),
+    catalogue,
+  );
   dated.forEach(item => (item.storyId = storyIds.get(item.id) ?? item.id));
   const items = [...fresh.values(), ...edited];
-  await writeAll(db, [
+  const writes = [
     ledgerWrite(
       'headlines',
       recentHeadlines([...headlines, ...items], context.now()),
     ),
     ...items.map(newsItemWrite),
-  ]);
-  return {added: fresh.size, edited: edited.length};
+  ];
+  return {writes, added: fresh.size, edited: edited.length};
 }
 
-/**
- * Stores what is new or edited. An unchanged item is neither read nor written.
- * The ledgers that it returns are the caller's to write, now that the items are safe.
- */
-export async function storeFeeds(context: ServerContext, feeds: FetchedFeed[]) {
+/** The writes for what is new or edited. An unchanged item is neither read nor written. */
+export async function planWrites(context: ServerContext, feeds: FetchedFeed[]) {
   const now = context.now();
   const known = await readLedgers<LedgerLine[]>(
     context.db,
@@ -174,9 +164,9 @@ export async function storeFeeds(context: ServerContext, feeds: FetchedFeed[]) {
     }
   });
 
-  const counts =
+  const plan =
     changes.length > 0
-      ? await storeChanges(context, changes)
-      : {added: 0, edited: 0};
-  return {...counts, ledgers};
+      ? await planChanges(context, changes)
+      : {writes: [], added: 0, edited: 0};
+  return {...plan, ledgers};
 }

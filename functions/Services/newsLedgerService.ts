@@ -37,3 +37,17 @@ export async function writeAll(db: Firestore, writes: Write[]) {
   }
   await Promise.all(commits);
 }
+
+/** The later writes never land without the earlier ones. */
+export async function writeInOrder(
+  db: Firestore,
+  earlier: Write[],
+  later: Write[],
+) {
+  const fitsOneBatch = earlier.length + later.length <= WRITES_PER_BATCH;
+  for (const writes of fitsOneBatch
+    ? [[...earlier, ...later]]
+    : [earlier, later]) {
+    await writeAll(db, writes);
+  }
+}

@@ -11,6 +11,8 @@ const frozen = feed => (response, request) =>
   request.get('If-None-Match')
     ? response.status(304).end()
     : response.set('ETag', '"same"').end(feed);
+const gzipped = feed => response =>
+  response.set('Content-Encoding', 'gzip').end(gzipSync(feed));
 const redirect = (status, to) => response => response.redirect(status, to);
 
 test('fault 14: 304 is a success, and is not believed for more than a day', async () => {
@@ -85,8 +87,7 @@ test.each([
 test('each broken feed fails alone, with its reason and its last answer', async () => {
   const broken = {
     slow: response => response.write('<rss>'),
-    tooLarge: response =>
-      response.set('Content-Encoding', 'gzip').end(gzipSync(ONE.padEnd(6e6))),
+    tooLarge: gzipped(ONE.padEnd(6e6)),
     cutOff: response =>
       response.write(ONE.slice(0, 60), () => response.destroy()),
     notAFeed: '<html>Checking your browser</html>',
@@ -99,7 +100,7 @@ test('each broken feed fails alone, with its reason and its last answer', async 
     Object.fromEntries([...problems, 'paper'].map(id => [id, rss()])),
   );
   await room.run();
-  Object.assign(room.answers, broken, {paper: ONE});
+  Object.assign(room.answers, broken, {paper: gzipped(ONE)});
   expect(await room.run()).toMatchObject({added: 1});
   const statuses = await room.statuses();
   expect(statuses.paper.problem).toBeNull();

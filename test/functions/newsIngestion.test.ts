@@ -1,3 +1,4 @@
+import {loadCatalogue} from '../../functions/Services/catalogueService';
 import {loadNewsSources} from '../../functions/Services/newsSourcesService';
 import {DAY, HOUR, MINUTE} from '../../lib/Helpers/timeHelper';
 import {NOW, rss} from '../support/newsFixtures';
@@ -143,5 +144,17 @@ test('loading the sources is safe to repeat, and switches off the unlisted', asy
   expect(docs).toHaveLength(count + 1);
   expect(docs.filter(doc => !doc.get('active')).map(doc => doc.id)).toEqual([
     'gone',
+  ]);
+});
+
+test('a changed catalogue is used from the next run', async () => {
+  const room = await createNewsroom({paper: rss({title: 'A new Rolex', date})});
+  await room.run();
+  await loadCatalogue(room.context, {brands: [], references: []});
+  room.answers.paper = rss({title: 'An old Rolex', link: at('two'), date: NOW});
+  await room.run();
+  expect((await room.items()).map(item => item.brandIds)).toEqual([
+    [],
+    ['rolex'],
   ]);
 });
