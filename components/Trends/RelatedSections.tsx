@@ -11,6 +11,7 @@ import {HeadlineRow} from '../Common/HeadlineRow';
 import {ListingRow} from '../Common/ListingRow';
 import {LoadState} from '../Common/LoadState';
 import {Section} from '../Common/Section';
+import {MarketCredits} from '../Modals/MarketCredits';
 import {NearbyDealers} from '../Modals/NearbyDealers';
 
 const LISTINGS_SHOWN = 3;
@@ -24,6 +25,7 @@ export const RelatedSections = ({reference}: RelatedSectionsProps) => {
   const navigation = useNavigation();
   const showPrice = useShownPrice();
   const listings = useReferenceListings(reference);
+  const shownListings = listings.data?.slice(0, LISTINGS_SHOWN);
   const news = useRelatedNews({referenceId: reference.id});
   const seeAllNews = {
     label: t('common:seeAll'),
@@ -34,7 +36,7 @@ export const RelatedSections = ({reference}: RelatedSectionsProps) => {
     <>
       <Section title={t('detail.listings')}>
         <Rows query={listings} emptyText={t('detail.noListings')}>
-          {listings.data?.slice(0, LISTINGS_SHOWN).map(listing => (
+          {shownListings?.map(listing => (
             <ListingRow
               key={listing.id}
               listing={listing}
@@ -48,6 +50,9 @@ export const RelatedSections = ({reference}: RelatedSectionsProps) => {
             />
           ))}
         </Rows>
+        <MarketCredits
+          sources={shownListings?.map(({source}) => source) ?? []}
+        />
       </Section>
       <Section
         title={t('detail.news')}

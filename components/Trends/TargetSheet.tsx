@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod/v3';
 import {formatMoney} from '../../lib/Helpers/moneyHelper';
 import {medianAt} from '../../lib/Helpers/rateHistoryHelper';
-import {isTargetMet, readWholeAmount} from '../../lib/Helpers/targetHelper';
+import {isTargetMet} from '../../lib/Helpers/targetHelper';
+import {readTypedNumber} from '../../lib/Helpers/typedNumberHelper';
 import {newWatchlistItem} from '../../lib/Helpers/watchlistHelper';
 import {useRateHistory} from '../../lib/Services/ratesService';
 import {useCurrency} from '../../lib/Services/settingsService';
@@ -30,9 +31,10 @@ const formSchema = z.object({
   direction: z.enum(TARGET_DIRECTIONS),
   amount: z
     .string()
-    .transform(text => readWholeAmount(text) ?? 0)
+    .transform(text => readTypedNumber(text) ?? 0)
     .refine(
-      amount => amount > 0 && amount <= MOST_TARGET_AMOUNT,
+      amount =>
+        Number.isInteger(amount) && amount > 0 && amount <= MOST_TARGET_AMOUNT,
       'trends/targetAmount',
     ),
 });
@@ -59,7 +61,7 @@ export const TargetSheet = ({uid, quote, item, onClose}: TargetSheetProps) => {
     },
   });
   const direction = useController({control, name: 'direction'}).field;
-  const typedAmount = readWholeAmount(useWatch({control, name: 'amount'}));
+  const typedAmount = readTypedNumber(useWatch({control, name: 'amount'}));
 
   const converted = latest && medianAt(latest, rates);
   const median = converted?.currency === currency ? converted : null;

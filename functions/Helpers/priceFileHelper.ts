@@ -1,5 +1,5 @@
 import {dayFromIso} from '../../lib/Helpers/dayHelper';
-import {readWholeAmount} from '../../lib/Helpers/targetHelper';
+import {readTypedNumber} from '../../lib/Helpers/typedNumberHelper';
 import {CURRENCIES} from '../../types/money';
 import type {Day} from '../../types/prices';
 import {createDayReader, createNumberReader, readDecimal} from './cellHelper';
@@ -144,8 +144,8 @@ export function parsePriceFile(text: string, today: Day): PriceRow[] {
     if (!cells.brand || !cells.refNumber) {
       throw new Error('the brand or the reference is missing');
     }
-    const sampleCount = readWholeAmount(cells.sampleCount);
-    if (sampleCount === null) {
+    const sampleCount = readTypedNumber(cells.sampleCount) ?? NaN;
+    if (!Number.isInteger(sampleCount)) {
       throw new Error(`"${cells.sampleCount}" is not a count of listings`);
     }
     const amountIn = (cell: string) => {

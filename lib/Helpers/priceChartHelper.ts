@@ -22,7 +22,7 @@ const INSET = 8;
 // A target further off than this would flatten the line, so only the legend names it.
 const TARGET_REACH = 0.25;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120];
-const MOST_DAY_TICKS = 4;
+const MOST_DAY_TICKS = 5;
 
 export interface ChartPoint {
   day: Day;

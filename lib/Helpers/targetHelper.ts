@@ -37,12 +37,3 @@ export function crossesTarget(
     isTargetMet(target, point, rates);
   return counts(latest) && !counts(previous);
 }
-
-/** A whole amount as people type it: 12500, 12,500, 12.500 or 12 500. Null for anything else. */
-export function readWholeAmount(text: string): number | null {
-  const digits =
-    /^(\d+|[1-9]\d{0,2}(?:([.,'’\s])(?:\d{2,3}\2)*\d{3}))(?:[.,]00?)?$/.exec(
-      text.normalize('NFKC').trim(),
-    )?.[1];
-  return digits ? Number(digits.replace(/\D/g, '')) : null;
-}
