@@ -1,13 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {foldStories, type Story} from '../../lib/Helpers/newsHelper';
 import {useLastVisitMark} from '../../lib/Services/newsChoicesService';
@@ -47,9 +40,13 @@ interface StoryFeedProps {
 
 export const StoryFeed = ({filter}: StoryFeedProps) => {
   const navigation = useNavigation<TabProps<'News'>['navigation']>();
-  const feed = useNewsFeed(filter, useIsFocused());
+  const isInView = useIsFocused();
+  const feed = useNewsFeed(filter, isInView);
   const {list, items} = feed;
-  const lastVisitMark = useLastVisitMark(filter, items[0]?.publishedAt);
+  const lastVisitMark = useLastVisitMark(
+    filter,
+    isInView ? items[0]?.publishedAt : undefined,
+  );
   const rows = useMemo(
     () => rowsOf(items, lastVisitMark),
     [items, lastVisitMark],
@@ -58,7 +55,7 @@ export const StoryFeed = ({filter}: StoryFeedProps) => {
   const {saveById, toggleSave} = useSaves();
   const openItem = useOpenItem();
   const mute = useMuteWithUndo();
-  const scroller = useRef<FlashListRef<Row>>(null);
+  const [tabPresses, setTabPresses] = useState(0);
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
   const [menuStory, setMenuStory] = useState<Story>();
 
@@ -78,7 +75,7 @@ export const StoryFeed = ({filter}: StoryFeedProps) => {
 
   const handleTabPress = useEffectEvent(() => {
     if (navigation.isFocused()) {
-      scroller.current?.scrollToTop({animated: true});
+      setTabPresses(tabPresses + 1);
       feed.refresh();
     }
   });
@@ -98,9 +95,8 @@ export const StoryFeed = ({filter}: StoryFeedProps) => {
   return (
     <View style={styles.fill}>
       <FlashList
-        // A new first page starts at the top, where the list would hold the old top row still.
-        key={JSON.stringify([filter, list.data?.pages[0]?.firstId])}
-        ref={scroller}
+        // A new list starts at the top, where the old one would hold its visible row still.
+        key={JSON.stringify([filter, list.data?.pages[0]?.firstId, tabPresses])}
         data={rows}
         keyExtractor={keyOf}
         getItemType={kindOf}

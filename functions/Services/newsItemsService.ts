@@ -31,8 +31,8 @@ import {
   type Write,
 } from './newsLedgerService';
 
-// Outside every range but All.
-const UNDATED_BACKLOG_AGE = 31 * DAY;
+// Far enough back to sort at the end of All.
+const UNDATED_BACKLOG_AGE = 30 * 365 * DAY;
 
 export interface FetchedFeed {
   source: NewsSource;

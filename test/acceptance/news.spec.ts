@@ -132,6 +132,11 @@ test('fault 18: arrivals wait behind a button, and the list keeps its place', as
   expect(await reading.boundingBox()).toEqual(place);
   await button(page, '12 new').click();
   await expect(card(page, 'fresh0')).toBeInViewport();
+
+  await page.mouse.wheel(0, 2500);
+  await expect(card(page, 'fresh0')).not.toBeInViewport();
+  await openTab(page, 'News');
+  await expect(card(page, 'fresh0')).toBeInViewport();
 });
 
 test('a guest’s next visit shows what was read, and where the last one ended', async ({
