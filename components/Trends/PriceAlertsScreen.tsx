@@ -1,28 +1,19 @@
-import {faArrowTrendDown} from '@fortawesome/free-solid-svg-icons/faArrowTrendDown';
-import {faArrowTrendUp} from '@fortawesome/free-solid-svg-icons/faArrowTrendUp';
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
-import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatMoney} from '../../lib/Helpers/moneyHelper';
 import {useAlerts, useMarkAlertsSeen} from '../../lib/Services/alertsService';
-import {useRuntime} from '../../lib/Services/runtimeService';
 import {useMember} from '../../lib/Services/sessionService';
 import {
   useChangeSettings,
   useMemberSettings,
 } from '../../lib/Services/settingsService';
-import {describeDay, describeTarget} from '../../locales/pricePhrases';
-import {Badge} from '../Common/Badge';
 import {RowGroup} from '../Common/Card';
 import {EmptyState} from '../Common/EmptyState';
-import {ListRow} from '../Common/ListRow';
 import {LoadState} from '../Common/LoadState';
 import {Page} from '../Common/Page';
 import {SignInPrompt} from '../Common/SignInPrompt';
 import {ToggleRow} from '../Common/ToggleRow';
-
-const ICONS = {below: faArrowTrendDown, above: faArrowTrendUp};
+import {AlertRow} from './AlertRow';
 
 export const PriceAlertsScreen = () => {
   const {t} = useTranslation('account');
@@ -51,8 +42,6 @@ export const PriceAlertsScreen = () => {
 
 const AlertList = ({uid}: {uid: string}) => {
   const {t} = useTranslation('trends');
-  const navigation = useNavigation();
-  const {locale} = useRuntime().region;
   const alerts = useAlerts(uid);
   const markSeen = useMarkAlertsSeen(uid);
   // An old offline copy must not move the mark back.
@@ -81,26 +70,9 @@ const AlertList = ({uid}: {uid: string}) => {
   }
   return (
     <RowGroup>
-      {alerts.data.map(
-        ({id, referenceId, watchName, median, target, day, isNew}) => (
-          <ListRow
-            key={id}
-            icon={ICONS[target.direction]}
-            title={t('alerts.median', {
-              median: formatMoney(median, locale),
-              day: describeDay(day),
-            })}
-            hint={t('alerts.target', {
-              watchName,
-              target: describeTarget(target, locale),
-            })}
-            trailing={isNew ? <Badge label={t('alerts.new')} /> : undefined}
-            onPress={() =>
-              navigation.navigate('ReferenceDetail', {referenceId})
-            }
-          />
-        ),
-      )}
+      {alerts.data.map(alert => (
+        <AlertRow key={alert.id} alert={alert} />
+      ))}
     </RowGroup>
   );
 };

@@ -70,6 +70,9 @@ export const RelatedSections = ({reference}: RelatedSectionsProps) => {
         </Rows>
       </Section>
       <NearbyDealers brandId={reference.brandId} />
+      <AppText variant="caption" color="muted">
+        {t('detail.stockNote')}
+      </AppText>
     </>
   );
 };
