@@ -9,14 +9,16 @@ import type {Brand} from '../../types/catalogue';
 
 const NO_VALUE =
   /^(https?:\/\/)?([-–—?.]*|#?n\/a|null|none|nan|undefined|unknown)$/i;
+const HTML_TAG = /<\/?(a|b|br|div|em|i|p|span|strong)\b[^<>]*>/gi;
 const BRAND_FILLERS = new Set(
   'and et und the co cie company watch watches'.split(' '),
 );
 
-/** Text without the invisible marks, entities and stand-ins for "nothing" that lists carry. */
+/** Text without the invisible marks, markup and stand-ins for "nothing" that lists carry. */
 export function cleanText(cell: string): string {
   const text = decodeHTMLStrict(cell)
     .normalize()
+    .replace(HTML_TAG, ' ')
     // Persian and Indic spelling needs the two joiners.
     .replace(/(?![\u200c-\u200d])\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -32,8 +34,9 @@ export function readAddress(...lines: string[]): string {
 /** Degrees have no thousands, so a comma is always the decimal mark. */
 export function readDegrees(cell: string, most: number): number | null {
   const [, sign, figure = '', side = ''] =
-    /^'?([-−–+]?) ?(\d*[.,]?\d+(?:e[-+]?\d+)?) ?°? ?([NSEW]?)$/i.exec(cell) ??
-    [];
+    /^'?([-−–+]?) ?(\d*[.,]?\d+(?:e[-+]?\d+)?) ?°? ?([NSEW]?)$/i.exec(
+      cell.normalize('NFKC'),
+    ) ?? [];
   const degrees = Number(Number(figure.replace(',', '.')).toFixed(7));
   if (!figure || degrees > most) {
     return null;

@@ -3,26 +3,53 @@ import type {Coordinates} from '../../types/position';
 import {kmBetween} from './geoHelper';
 import {scanByDistance} from './nearestScanHelper';
 import {once} from './onceHelper';
-import {isOpenAt, type WorldClock} from './openingHelper';
+import {openingOf, type WorldClock} from './openingHelper';
 import {matchesTyped} from './shopSearchHelper';
 import {groupTowns} from './townHelper';
 
 export const NEAR_KM = 25;
 
-function countByBrand(dealers: Dealer[]) {
-  const counts = new Map<string, number>();
-  dealers.forEach(({brandIds}) =>
-    brandIds.forEach(id => counts.set(id, (counts.get(id) ?? 0) + 1)),
+function listRowsByBrand(dealers: Dealer[]) {
+  const rowsByBrand = new Map<string, number[]>();
+  dealers.forEach(({brandIds}, row) =>
+    brandIds.forEach(id => {
+      const rows = rowsByBrand.get(id) ?? [];
+      rows.push(row);
+      rowsByBrand.set(id, rows);
+    }),
   );
-  return counts;
+  return rowsByBrand;
 }
 
+/** Many shops keep the same hours in the same zone, and one of them can answer for all. */
+function groupBySchedule(dealers: Dealer[]) {
+  const examples: Dealer[] = [];
+  const numberByKey = new Map<string, number>();
+  const scheduleOfRow = dealers.map(dealer => {
+    const key = dealer.week
+      ? `${dealer.timeZone} ${dealer.hours ?? dealer.week}`
+      : '';
+    const schedule = numberByKey.get(key) ?? examples.push(dealer) - 1;
+    numberByKey.set(key, schedule);
+    return schedule;
+  });
+  return {examples, scheduleOfRow};
+}
+
+/** Searches read compact columns, since visiting every dealer's object is what takes the time. */
 export function indexDirectory({dealers, manifest}: DirectoryCopy) {
+  const rowsByBrand = once(() => listRowsByBrand(dealers));
   return {
     dealers,
     sources: manifest.sources,
     ...scanByDistance(dealers),
-    brandCounts: once(() => countByBrand(dealers)),
+    rowsByBrand,
+    brandCounts: once(
+      () =>
+        new Map(Array.from(rowsByBrand(), ([id, rows]) => [id, rows.length])),
+    ),
+    schedules: once(() => groupBySchedule(dealers)),
+    searchTexts: once(() => dealers.map(dealer => dealer.searchText)),
     towns: once(() => groupTowns(dealers)),
   };
 }
@@ -43,13 +70,42 @@ export interface NearbyDealer {
   km: number;
 }
 
-function matches(dealer: Dealer, {brandIds, dealerIds, openAt}: DealerFilter) {
-  return (
-    (brandIds.length === 0 ||
-      brandIds.some(id => dealer.brandIds.includes(id))) &&
-    (!dealerIds || dealerIds.includes(dealer.id)) &&
-    (!openAt || isOpenAt(dealer, openAt))
+function rowsWhoseHours(
+  directory: Directory,
+  fit: (dealer: Dealer) => boolean,
+) {
+  const {examples, scheduleOfRow} = directory.schedules();
+  const fits = examples.map(fit);
+  return (row: number) => fits[scheduleOfRow[row] as number] === true;
+}
+
+function rowsWithAnyBrand(directory: Directory, brandIds: string[]) {
+  const marks = new Uint8Array(directory.dealers.length);
+  brandIds.forEach(id =>
+    directory
+      .rowsByBrand()
+      .get(id)
+      ?.forEach(row => (marks[row] = 1)),
   );
+  return (row: number) => brandIds.length === 0 || marks[row] === 1;
+}
+
+function rowsMatching(
+  directory: Directory,
+  {brandIds, dealerIds, openAt}: DealerFilter,
+) {
+  const hasBrand = rowsWithAnyBrand(directory, brandIds);
+  const isOpen =
+    openAt &&
+    rowsWhoseHours(
+      directory,
+      dealer => openingOf(dealer, openAt)?.isOpen === true,
+    );
+  const wantedIds = dealerIds && new Set<string | undefined>(dealerIds);
+  return (row: number) =>
+    hasBrand(row) &&
+    (!isOpen || isOpen(row)) &&
+    (!wantedIds || wantedIds.has(directory.dealers[row]?.id));
 }
 
 /** There is no radius, so even a remote place has a nearest dealer. */
@@ -60,7 +116,7 @@ export function findNearest(
   most: number,
 ): NearbyDealer[] {
   return directory
-    .nearest(origin, most, dealer => matches(dealer, filter))
+    .nearest(origin, most, rowsMatching(directory, filter))
     .map(dealer => ({dealer, km: kmBetween(origin, dealer)}));
 }
 
@@ -76,12 +132,15 @@ export function countUnknownHours(
   }
   const [firstOpen] = findNearest(directory, origin, filter, 1);
   const reachKm = Math.max(NEAR_KM, firstOpen?.km ?? Infinity);
+  const isWanted = rowsMatching(directory, anyHours);
+  const isUnknown = rowsWhoseHours(
+    directory,
+    dealer => !openingOf(dealer, openAt),
+  );
   return directory.countWithin(
     origin,
     reachKm,
-    dealer =>
-      (!dealer.week || openAt(dealer.timeZone) === null) &&
-      matches(dealer, anyHours),
+    row => isWanted(row) && isUnknown(row),
   );
 }
 
@@ -91,8 +150,10 @@ export function searchShops(
   origin: Coordinates | undefined,
   most: number,
 ): Dealer[] {
-  const accepts = matchesTyped(text);
+  const matches = matchesTyped(text);
+  const texts = directory.searchTexts();
+  const accepts = (row: number) => matches(texts[row] as string);
   return origin
     ? directory.nearest(origin, most, accepts)
-    : directory.dealers.filter(accepts).slice(0, most);
+    : directory.dealers.filter((_, row) => accepts(row)).slice(0, most);
 }

@@ -24,7 +24,7 @@ export function scanByDistance<Place extends Coordinates>(places: Place[]) {
   function scan(
     origin: Coordinates,
     firstLimit: number,
-    visit: (place: Place, gap: number) => number,
+    visit: (row: number, gap: number) => number,
   ) {
     const [x, y, z] = onUnitSphere(origin);
     let limit = firstLimit;
@@ -34,7 +34,7 @@ export function scanByDistance<Place extends Coordinates>(places: Place[]) {
       const dz = (points[row * 3 + 2] as number) - z;
       const gap = dx * dx + dy * dy + dz * dz;
       if (gap < limit) {
-        limit = visit(places[row] as Place, gap);
+        limit = visit(row, gap);
       }
     }
   }
@@ -43,31 +43,31 @@ export function scanByDistance<Place extends Coordinates>(places: Place[]) {
     nearest(
       origin: Coordinates,
       most: number,
-      accepts: (place: Place) => boolean,
+      accepts: (row: number) => boolean,
     ): Place[] {
-      let best: {place: Place; gap: number}[] = [];
+      let best: {row: number; gap: number}[] = [];
       let limit = Infinity;
       const trimmed = () => best.sort((a, b) => a.gap - b.gap).slice(0, most);
-      scan(origin, limit, (place, gap) => {
-        if (accepts(place) && best.push({place, gap}) >= most * 2) {
+      scan(origin, limit, (row, gap) => {
+        if (accepts(row) && best.push({row, gap}) >= most * 2) {
           best = trimmed();
           limit = best[most - 1]?.gap ?? limit;
         }
         return limit;
       });
-      return trimmed().map(({place}) => place);
+      return trimmed().map(({row}) => places[row] as Place);
     },
 
     countWithin(
       origin: Coordinates,
       km: number,
-      accepts: (place: Place) => boolean,
+      accepts: (row: number) => boolean,
     ): number {
       const angle = km / EARTH_RADIUS_KM;
       const limit = angle < Math.PI ? (2 * Math.sin(angle / 2)) ** 2 : Infinity;
       let count = 0;
-      scan(origin, limit, place => {
-        count += accepts(place) ? 1 : 0;
+      scan(origin, limit, row => {
+        count += accepts(row) ? 1 : 0;
         return limit;
       });
       return count;

@@ -70,19 +70,6 @@ export function worldClockAt(now: number): WorldClock {
 const minutesLeft = (span: Week[number], minute: number) =>
   span[1] - (minute < span[0] ? minute + WEEK_MINUTES : minute);
 
-/** Quick enough to ask of every dealer. */
-export function isOpenAt(
-  {week, timeZone}: Pick<Shop, 'week' | 'timeZone'>,
-  clock: WorldClock,
-): boolean {
-  const minute = week && clock(timeZone);
-  return (
-    week !== null &&
-    minute !== null &&
-    week.some(span => minutesLeft(span, minute) > 0)
-  );
-}
-
 /** Null when nothing can be claimed. */
 export function openingOf(
   {week, timeZone}: Pick<Shop, 'week' | 'timeZone'>,

@@ -1,4 +1,4 @@
-import type {Dealer, Shop} from '../../types/dealer';
+import type {Shop} from '../../types/dealer';
 import {wordsOf} from './textHelper';
 
 /** Nobody types the apostrophe in a shop's name. */
@@ -12,11 +12,13 @@ export function searchTextOf({name, town, city}: Shop): string {
 }
 
 /** Each typed word must start a word of the shop's name or town. */
-export function matchesTyped(text: string): (dealer: Dealer) => boolean {
+export function matchesTyped(text: string): (searchText: string) => boolean {
   // Thai, Chinese and Japanese put no spaces between words.
-  const starts = shopWords(text).map(word =>
+  const [first, ...rest] = shopWords(text).map(word =>
     /[\u0e00-\u0e7f\u3040-\u9fff]/.test(word) ? word : ` ${word}`,
   );
-  return ({searchText}) =>
-    starts.length > 0 && starts.every(start => searchText.includes(start));
+  return searchText =>
+    first !== undefined &&
+    searchText.includes(first) &&
+    rest.every(start => searchText.includes(start));
 }
