@@ -3,7 +3,7 @@ import type {Coordinates} from '../../types/position';
 import {kmBetween} from './geoHelper';
 import {scanByDistance} from './nearestScanHelper';
 import {once} from './onceHelper';
-import {openingOf, type WorldClock} from './openingHelper';
+import {isOpenAt, type WorldClock} from './openingHelper';
 import {matchesTyped} from './shopSearchHelper';
 import {groupTowns} from './townHelper';
 
@@ -75,8 +75,11 @@ function rowsWhoseHours(
   fit: (dealer: Dealer) => boolean,
 ) {
   const {examples, scheduleOfRow} = directory.schedules();
-  const fits = examples.map(fit);
-  return (row: number) => fits[scheduleOfRow[row] as number] === true;
+  const fits = new Array<boolean | null>(examples.length).fill(null);
+  return (row: number) => {
+    const schedule = scheduleOfRow[row] as number;
+    return (fits[schedule] ??= fit(examples[schedule] as Dealer));
+  };
 }
 
 function rowsWithAnyBrand(directory: Directory, brandIds: string[]) {
@@ -97,10 +100,7 @@ function rowsMatching(
   const hasBrand = rowsWithAnyBrand(directory, brandIds);
   const isOpen =
     openAt &&
-    rowsWhoseHours(
-      directory,
-      dealer => openingOf(dealer, openAt)?.isOpen === true,
-    );
+    rowsWhoseHours(directory, dealer => isOpenAt(dealer, openAt) === true);
   const wantedIds = dealerIds && new Set<string | undefined>(dealerIds);
   return (row: number) =>
     hasBrand(row) &&
@@ -135,7 +135,7 @@ export function countUnknownHours(
   const isWanted = rowsMatching(directory, anyHours);
   const isUnknown = rowsWhoseHours(
     directory,
-    dealer => !openingOf(dealer, openAt),
+    dealer => isOpenAt(dealer, openAt) === null,
   );
   return directory.countWithin(
     origin,

@@ -70,6 +70,17 @@ export function worldClockAt(now: number): WorldClock {
 const minutesLeft = (span: Week[number], minute: number) =>
   span[1] - (minute < span[0] ? minute + WEEK_MINUTES : minute);
 
+/** Quick enough to ask of every dealer. Null when it is not known. */
+export function isOpenAt(
+  {week, timeZone}: Pick<Shop, 'week' | 'timeZone'>,
+  clock: WorldClock,
+): boolean | null {
+  const minute = week && clock(timeZone);
+  return week && minute !== null
+    ? week.some(span => minutesLeft(span, minute) > 0)
+    : null;
+}
+
 /** Null when nothing can be claimed. */
 export function openingOf(
   {week, timeZone}: Pick<Shop, 'week' | 'timeZone'>,
