@@ -7,8 +7,9 @@ import {EmptyState} from '../Common/EmptyState';
 import {LoadState} from '../Common/LoadState';
 import {Page} from '../Common/Page';
 import {NearbyDealers} from '../Modals/NearbyDealers';
+import {RelatedNews} from '../Modals/RelatedNews';
 import {BrandProfile} from './BrandProfile';
-import {BrandNews, BrandPosts, BrandReferences} from './BrandSections';
+import {BrandPosts, BrandReferences} from './BrandSections';
 
 export const BrandDetailScreen = ({
   route,
@@ -41,7 +42,11 @@ export const BrandDetailScreen = ({
       <BrandProfile brand={brand} />
       <BrandReferences brand={brand} />
       <NearbyDealers brandId={brand.id} />
-      <BrandNews brand={brand} />
+      <RelatedNews
+        subject={{brandId: brand.id}}
+        title={t('news')}
+        emptyHint={t('noNews')}
+      />
       <BrandPosts brand={brand} />
     </Page>
   );

@@ -3,16 +3,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBrandPosts} from '../../lib/Services/postsService';
-import {useRelatedNews} from '../../lib/Services/relatedNewsService';
 import {useQuotes} from '../../lib/Services/trendsService';
 import type {Brand} from '../../types/catalogue';
 import {Button} from '../Common/Button';
 import {RowGroup} from '../Common/Card';
-import {HeadlineRow} from '../Common/HeadlineRow';
 import {PhotoGrid} from '../Common/PhotoGrid';
 import {ReferenceRow} from '../Common/ReferenceRow';
 import {Section} from '../Common/Section';
-import {SectionState} from './SectionState';
+import {SectionState} from '../Common/SectionState';
 
 const REFERENCES_AT_FIRST = 4;
 
@@ -67,34 +65,6 @@ export const BrandReferences = ({brand}: BrandSectionProps) => {
           )
         }
       />
-    </Section>
-  );
-};
-
-export const BrandNews = ({brand: {id: brandId}}: BrandSectionProps) => {
-  const {t} = useTranslation(['brands', 'common']);
-  const navigation = useNavigation();
-  const query = useRelatedNews({brandId});
-  return query.data?.length ? (
-    <Section
-      title={t('news')}
-      action={{
-        label: t('common:seeAll'),
-        onPress: () => navigation.navigate('NewsSearch', {brandId}),
-      }}>
-      <RowGroup>
-        {query.data.map(item => (
-          <HeadlineRow
-            key={item.id}
-            item={item}
-            onPress={() => navigation.navigate('NewsDetail', {itemId: item.id})}
-          />
-        ))}
-      </RowGroup>
-    </Section>
-  ) : (
-    <Section title={t('news')}>
-      <SectionState query={query} emptyHint={t('noNews')} />
     </Section>
   );
 };

@@ -1,14 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useShownPrice} from '../../lib/Services/ratesService';
 import {describeFailure} from '../../locales/phrases';
 import {space} from '../../styles/tokens';
 import type {WatchListings} from '../../types/market';
 import {AppText} from '../Common/AppText';
 import {Button} from '../Common/Button';
-import {ListingRow} from '../Common/ListingRow';
 import {Skeleton} from '../Common/Skeleton';
+import {ListingLink} from '../Modals/ListingLink';
 
 interface RecommendedListingsProps {
   result?: WatchListings;
@@ -20,22 +18,10 @@ export const RecommendedListings = ({
   search,
 }: RecommendedListingsProps) => {
   const {t} = useTranslation(['finder', 'common']);
-  const navigation = useNavigation();
-  const showPrice = useShownPrice();
 
   if (result && result.listings.length > 0) {
     return result.listings.map(listing => (
-      <ListingRow
-        key={listing.id}
-        listing={listing}
-        price={showPrice(listing.price)}
-        onPress={() =>
-          navigation.navigate('Browser', {
-            url: listing.url,
-            title: listing.title,
-          })
-        }
-      />
+      <ListingLink key={listing.id} listing={listing} />
     ));
   }
   if (search.isFetching) {

@@ -1,14 +1,9 @@
-import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
-import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import {useLayoutEffect} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useRuntime} from '../../lib/Services/runtimeService';
-import {showFailure} from '../../lib/Services/toastService';
+import {useWindowDimensions} from 'react-native';
 import {TOUCH_TARGET} from '../../styles/tokens';
 import type {ScreenProps} from '../../types/navigation';
 import {AppText} from '../Common/AppText';
-import {IconButton} from '../Common/IconButton';
+import {PageActions} from '../Modals/PageActions';
 import {WebPageView} from '../Modals/WebPageView';
 
 // Listing titles are long, and would run under the header's three buttons.
@@ -16,9 +11,7 @@ const BUTTONS_WIDTH = 4 * TOUCH_TARGET;
 
 export const BrowserScreen = ({navigation, route}: ScreenProps<'Browser'>) => {
   const {url, title} = route.params;
-  const {t} = useTranslation(['market', 'common']);
   const {width} = useWindowDimensions();
-  const {links, share} = useRuntime();
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -32,28 +25,9 @@ export const BrowserScreen = ({navigation, route}: ScreenProps<'Browser'>) => {
           {title}
         </AppText>
       ),
-      headerRight: () => (
-        <View style={styles.actions}>
-          <IconButton
-            icon={faArrowUpFromBracket}
-            label={t('common:share')}
-            onPress={() =>
-              share({title, message: title, url}).catch(showFailure)
-            }
-          />
-          <IconButton
-            icon={faArrowUpRightFromSquare}
-            label={t('openInBrowser')}
-            onPress={() => links.open(url).catch(showFailure)}
-          />
-        </View>
-      ),
+      headerRight: () => <PageActions title={title} url={url} />,
     });
-  }, [links, navigation, share, t, title, url, width]);
+  }, [navigation, title, url, width]);
 
   return <WebPageView url={url} />;
 };
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row'},
-});

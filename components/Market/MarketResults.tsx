@@ -1,12 +1,11 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useMarketSearch} from '../../lib/Services/marketService';
-import {useShownPrice} from '../../lib/Services/ratesService';
 import {space} from '../../styles/tokens';
 import {
   noChoices,
@@ -18,9 +17,9 @@ import {Button} from '../Common/Button';
 import {Divider} from '../Common/Card';
 import {EmptyState} from '../Common/EmptyState';
 import {ListFooter} from '../Common/ListFooter';
-import {ListingRow} from '../Common/ListingRow';
 import {LoadState} from '../Common/LoadState';
 import {Skeleton} from '../Common/Skeleton';
+import {ListingLink} from '../Modals/ListingLink';
 import {MarketCredits} from '../Modals/MarketCredits';
 import {ResultNotes} from './ResultNotes';
 
@@ -37,8 +36,6 @@ interface MarketResultsProps {
 export const MarketResults = memo(
   ({text, choices, sort, onChangeChoices}: MarketResultsProps) => {
     const {t} = useTranslation(['market', 'common']);
-    const navigation = useNavigation();
-    const showPrice = useShownPrice();
     const list = useRef<FlashListRef<FoundListing>>(null);
     const {query, startOver} = useMarketSearch(text, choices, sort);
     const {data: results, fetchNextPage} = query;
@@ -108,17 +105,7 @@ export const MarketResults = memo(
         keyExtractor={listing => listing.id}
         renderItem={({item, index}) => (
           <>
-            <ListingRow
-              listing={item}
-              price={showPrice(item.price)}
-              hasAge={sort === 'newest'}
-              onPress={() =>
-                navigation.navigate('Browser', {
-                  url: item.url,
-                  title: item.title,
-                })
-              }
-            />
+            <ListingLink listing={item} hasAge={sort === 'newest'} />
             {index === earlyCreditsAt && (
               <>
                 <Divider />

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useRuntime} from '../../lib/Services/runtimeService';
-import {showFailure} from '../../lib/Services/toastService';
+import {useOpenOutside} from '../../lib/Services/linksService';
 import {space} from '../../styles/tokens';
 import type {MarketSource} from '../../types/listing';
 import {AppText} from '../Common/AppText';
@@ -16,7 +15,7 @@ interface MarketCreditsProps {
 /** The notices that marketplaces require wherever their listings show. */
 export const MarketCredits = ({sources}: MarketCreditsProps) => {
   const {t} = useTranslation('market');
-  const {links} = useRuntime();
+  const openOutside = useOpenOutside();
   if (sources.length === 0) {
     return null;
   }
@@ -33,7 +32,7 @@ export const MarketCredits = ({sources}: MarketCreditsProps) => {
       {sources.includes('rakuten') && (
         <Tappable
           role="link"
-          onPress={() => links.open(RAKUTEN_DEVELOPERS).catch(showFailure)}
+          onPress={() => openOutside(RAKUTEN_DEVELOPERS)}
           style={styles.link}>
           <AppText variant="caption" color="action">
             {t('credits.rakuten')}

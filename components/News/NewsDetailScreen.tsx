@@ -1,28 +1,25 @@
 import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import {faNewspaper} from '@fortawesome/free-solid-svg-icons/faNewspaper';
-import {faShareNodes} from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useLayoutEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useIsOffline} from '../../lib/Services/connectionService';
+import {useOpenOutside} from '../../lib/Services/linksService';
 import {useNewsItem} from '../../lib/Services/newsArchiveService';
-import {useRuntime} from '../../lib/Services/runtimeService';
-import {showFailure} from '../../lib/Services/toastService';
 import {markedRead} from '../../lib/Store/newsSlice';
 import {describeNewsAge} from '../../locales/newsPhrases';
 import {space} from '../../styles/tokens';
-import {Failure} from '../../types/failure';
 import type {ScreenProps} from '../../types/navigation';
 import type {NewsItem} from '../../types/news';
 import {AppText} from '../Common/AppText';
 import {Button} from '../Common/Button';
 import {EmptyState} from '../Common/EmptyState';
-import {IconButton} from '../Common/IconButton';
 import {LoadState} from '../Common/LoadState';
 import {NewsByline} from '../Common/NewsByline';
 import {Page} from '../Common/Page';
+import {PageActions} from '../Modals/PageActions';
 import {WebPageView} from '../Modals/WebPageView';
 import {NamedReferences} from './NamedReferences';
 import {SaveButton} from './SaveButton';
@@ -61,10 +58,10 @@ const Summary = ({item}: ItemProps) => (
 );
 
 const OpenItem = ({item}: ItemProps) => {
-  const {t} = useTranslation(['news', 'common']);
+  const {t} = useTranslation('news');
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const {links, share} = useRuntime();
+  const openOutside = useOpenOutside();
   const {saveById, toggleSave} = useSaves();
   const save = saveById.get(item.id);
   const isOffline = useIsOffline();
@@ -74,43 +71,24 @@ const OpenItem = ({item}: ItemProps) => {
     setMayLoad(true);
   }
 
-  const openOutside = useCallback(
-    () =>
-      links.open(item.url).catch(() => showFailure(new Failure('news/noApp'))),
-    [item.url, links],
-  );
-
   useEffect(() => {
     dispatch(markedRead(item.id));
   }, [dispatch, item.id]);
 
   useLayoutEffect(() => {
-    const {title, url} = item;
     navigation.setOptions({
       title: t(`types.${item.type}`),
       headerRight: () => (
-        <View style={styles.actions}>
+        <PageActions title={item.title} url={item.url}>
           <SaveButton
             isInHeader
             isSaved={save !== undefined}
             onPress={() => toggleSave(item, save)}
           />
-          <IconButton
-            icon={faShareNodes}
-            label={t('common:share')}
-            onPress={() =>
-              share({title, message: title, url}).catch(showFailure)
-            }
-          />
-          <IconButton
-            icon={faArrowUpRightFromSquare}
-            label={t('openInBrowser')}
-            onPress={openOutside}
-          />
-        </View>
+        </PageActions>
       ),
     });
-  }, [item, navigation, openOutside, save, share, t, toggleSave]);
+  }, [item, navigation, save, t, toggleSave]);
 
   const summary = <Summary item={item} />;
   return (
@@ -135,7 +113,7 @@ const OpenItem = ({item}: ItemProps) => {
               kind="secondary"
               icon={faArrowUpRightFromSquare}
               label={t('video.open')}
-              onPress={openOutside}
+              onPress={() => openOutside(item.url)}
             />
             {summary}
           </Page>
@@ -152,5 +130,4 @@ const OpenItem = ({item}: ItemProps) => {
 
 const styles = StyleSheet.create({
   summary: {gap: space.sm},
-  actions: {flexDirection: 'row'},
 });

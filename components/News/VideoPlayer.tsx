@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {SECOND} from '../../lib/Helpers/timeHelper';
 import {PLAYER_EVENTS, playerPageOf} from '../../lib/Helpers/videoPlayerHelper';
 import {useRuntime} from '../../lib/Services/runtimeService';
-import {showFailure} from '../../lib/Services/toastService';
+import {useOpenOutside} from '../../lib/Services/linksService';
 import {makeStyles} from '../../styles/theme';
 import {space} from '../../styles/tokens';
 import {AppText} from '../Common/AppText';
@@ -22,7 +22,8 @@ interface VideoPlayerProps {
 export const VideoPlayer = ({videoId}: VideoPlayerProps) => {
   const {t} = useTranslation(['news', 'common']);
   const styles = useStyles();
-  const {WebPage, links} = useRuntime();
+  const {WebPage} = useRuntime();
+  const openOutside = useOpenOutside();
   // A player left under another screen would go on sounding.
   const isFocused = useIsFocused();
   const [state, setState] = useState<PlayerState>('loading');
@@ -62,7 +63,7 @@ export const VideoPlayer = ({videoId}: VideoPlayerProps) => {
           label={t('video.label')}
           onMessage={handleMessage}
           onFail={() => setState('failed')}
-          onLeave={url => links.open(url).catch(showFailure)}
+          onLeave={openOutside}
         />
       )}
     </View>

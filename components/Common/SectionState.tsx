@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {describeFailure} from '../../locales/phrases';
-import {AppText} from '../Common/AppText';
-import {Button} from '../Common/Button';
-import {Card, RowGroup} from '../Common/Card';
-import {Skeleton} from '../Common/Skeleton';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Card, RowGroup} from './Card';
+import {Skeleton} from './Skeleton';
 
 interface SectionStateProps {
   query: {
