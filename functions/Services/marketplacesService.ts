@@ -22,7 +22,7 @@ import type {ServerContext} from '../context';
 import {readQuota, type Purpose} from './marketQuotaService';
 
 // Over a second, since calls sent a second apart can arrive closer together.
-const PACE_MS = 1100;
+const PACE_MS = 1250;
 const LONGEST_RETRY_WAIT_MS = 3 * SECOND;
 
 function withPace(marketplace: Marketplace | null) {
