@@ -1,19 +1,50 @@
 import type {Callable, Job} from './context';
-import * as market from './Endpoints/market';
-import * as news from './Endpoints/news';
-import * as prices from './Endpoints/prices';
-import * as wrist from './Endpoints/wrist';
+import {
+  deleteAccount,
+  sweepDeletedAccounts,
+} from './Services/accountDeletionService';
+import {setBan} from './Services/banService';
+import {findFinderListings} from './Services/finderListingsService';
+import {askFinder} from './Services/finderService';
+import {sendLikePushes} from './Services/likePushService';
+import {setLike} from './Services/likeService';
+import {searchMarket} from './Services/marketSearchService';
+import {ingestNews} from './Services/newsIngestionService';
+import {reservePhoto, sweepPhotos} from './Services/photoService';
+import {deletePost} from './Services/postRemovalService';
+import {collectPrices} from './Services/priceJobService';
 import {createProfile, renameProfile} from './Services/profileService';
+import {dropPushToken, savePushToken} from './Services/pushTokenService';
+import {refreshRates} from './Services/ratesService';
+import {reportPost, reviewPost} from './Services/reportService';
 import {redeemSignInCode, sendSignInCode} from './Services/signInCodeService';
-
-const areas = [market, news, prices, wrist];
+import {findReferenceListings} from './Services/watchListingsService';
 
 export const callables: Callable[] = [
   sendSignInCode,
   redeemSignInCode,
   createProfile,
   renameProfile,
-  ...areas.flatMap(area => area.callables),
+  searchMarket,
+  findReferenceListings,
+  askFinder,
+  findFinderListings,
+  reservePhoto,
+  deletePost,
+  setLike,
+  reportPost,
+  reviewPost,
+  setBan,
+  savePushToken,
+  dropPushToken,
+  deleteAccount,
 ];
 
-export const jobs: Job[] = areas.flatMap(area => area.jobs);
+export const jobs: Job[] = [
+  ingestNews,
+  refreshRates,
+  collectPrices,
+  sendLikePushes,
+  sweepPhotos,
+  sweepDeletedAccounts,
+];

@@ -1,9 +1,8 @@
 import {
   mkdirSync,
-  readdirSync,
   readFileSync,
   renameSync,
-  watch,
+  watchFile,
   writeFileSync,
 } from 'node:fs';
 import {dirname, resolve} from 'node:path';
@@ -66,24 +65,15 @@ async function buildFunctions(settings: Settings) {
   await build.watch();
 }
 
-export function readRules() {
-  const areas = readdirSync('rules')
-    .filter(name => name.endsWith('.rules'))
-    .map(name => readFileSync(`rules/${name}`, 'utf8'));
-  return readFileSync('firestore.rules', 'utf8').replace('// AREAS', () =>
-    areas.join('\n'),
-  );
-}
-
 // The CLI refuses a rules file outside its project folder.
 function mirrorRules() {
   const copy = () => {
     // By a rename, or the emulator may reload a half-written file.
-    writeRunFile('next.rules', readRules());
+    writeRunFile('next.rules', readFileSync('firestore.rules', 'utf8'));
     renameSync(`${runFolder}/next.rules`, `${runFolder}/firestore.rules`);
   };
   copy();
-  watch('rules', () => setTimeout(copy, 500));
+  watchFile('firestore.rules', {interval: 1000}, copy);
 }
 
 export async function startEmulators(settings: Settings, hasRelease = false) {

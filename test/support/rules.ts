@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {doc, setDoc, setLogLevel} from 'firebase/firestore';
-import {readRules} from '../../dev/backend/emulators';
 
 /** Each is also that member's uid, but for the guest. */
 export const EVERYONE = ['guest', 'owner', 'other', 'moderator'];
@@ -22,7 +22,7 @@ export function setUpRules() {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId: `demo-${randomUUID().slice(0, 8)}`,
-      firestore: {rules: readRules()},
+      firestore: {rules: readFileSync('firestore.rules', 'utf8')},
     });
   });
   afterAll(() => environment.cleanup());
