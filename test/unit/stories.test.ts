@@ -49,6 +49,11 @@ const APART = [
     'Best Dress Watches Of Dubai Watch Week',
   ],
   ['Rolex Submariner 126610LN review', 'FS: Rolex Submariner 126610LN'],
+  [
+    'Introducing the Tudor Black Bay 58',
+    'Speedy or BB58: which would you keep?',
+  ],
+  ['Introducing the Tudor Black Bay 58', 'Tudor Black Bay 58 vs Oris Aquis'],
 ];
 
 test.each(SAME)('"%s" and "%s" are one story', (...titles) => {

@@ -99,11 +99,12 @@ export const COMMON_WORDS = `absolutely accent accessible achieve across act
   wild win winner winter woman women wonder word wore work world worn worth
   worthy wrap wrong young`;
 
-/** A member's question, sale or show-and-tell, which reports nothing. */
+/** A member's question, sale or show-and-tell, or a comparison, which reports no event. */
 export const CHATTER = new RegExp(
   [
     /^(my|i|im|help|need|should i|which|anyone|does anyone|has anyone|just (got|bought|picked)|finally (got|bought)|show (us|me|your)|post your|sold)\b/,
     /\b(fs|fsot|wts|wtb|wtt|wruw|sotc|nwa|for sale|legit check|real or fake|advice|please help|are you wearing|(on|for|with|about) my|incoming thread|owners (club|thread))\b/,
+    /\b(vs|versus|head to head|which (one )?(would|should|do|is))\b/,
   ]
     .map(pattern => pattern.source)
     .join('|'),
