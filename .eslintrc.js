@@ -78,6 +78,7 @@ module.exports = {
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**'],
