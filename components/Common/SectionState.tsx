@@ -13,7 +13,7 @@ interface SectionStateProps {
     isFetching: boolean;
     refetch(): unknown;
   };
-  emptyHint: string;
+  emptyHint?: string;
 }
 
 /** One line for a section with nothing to list, so that it does not crowd out the others. */

@@ -12,16 +12,18 @@ import {
 import {useKnownPosition} from '../../lib/Services/positionService';
 import {useRuntime} from '../../lib/Services/runtimeService';
 import {describeFailure} from '../../locales/phrases';
+import {AppText} from '../Common/AppText';
 import {RowGroup} from '../Common/Card';
 import {DealerSummary} from '../Common/DealerSummary';
 import {ListRow} from '../Common/ListRow';
-import {LoadState} from '../Common/LoadState';
 import {Section} from '../Common/Section';
+import {SectionState} from '../Common/SectionState';
 
 const DEALERS_SHOWN = 3;
 
 interface NearbyDealersProps {
   brandId: string;
+  note?: string;
 }
 
 const NearestRows = ({
@@ -84,7 +86,7 @@ const NearestRows = ({
 };
 
 /** It asks for the position only when Near me is tapped. */
-export const NearbyDealers = ({brandId}: NearbyDealersProps) => {
+export const NearbyDealers = ({brandId, note}: NearbyDealersProps) => {
   const {t} = useTranslation();
   const query = useDirectory();
   return (
@@ -92,8 +94,13 @@ export const NearbyDealers = ({brandId}: NearbyDealersProps) => {
       {query.data ? (
         <NearestRows brandId={brandId} directory={query.data} />
       ) : (
-        <LoadState query={query} rows={1} />
+        <SectionState query={query} />
       )}
+      {note ? (
+        <AppText variant="caption" color="muted">
+          {note}
+        </AppText>
+      ) : null}
     </Section>
   );
 };

@@ -38,7 +38,7 @@ export const RelatedSections = ({reference}: RelatedSectionsProps) => {
         title={t('detail.news')}
         emptyHint={t('detail.noNews')}
       />
-      <NearbyDealers brandId={reference.brandId} />
+      <NearbyDealers brandId={reference.brandId} note={t('detail.stockNote')} />
     </>
   );
 };

@@ -70,6 +70,7 @@ test('a guest finds a watch by nickname, and its one tap completes after sign-in
   await signInByPassword(page, member.email, TEST_PASSWORD);
   await expect(button(page, `Remove ${NAME} from watchlist`)).toBeVisible();
   await rowOf(page).click();
+  await expect(page.getByText(/may not have this watch/)).toBeVisible();
   await button(page, 'See live listings').click();
   await expect(field(page, 'Search listings')).toHaveValue(NAME);
 });
