@@ -7,6 +7,7 @@ import {
   countRestCall,
   createUsage,
   FIRESTORE_REST_CALL,
+  noteQuery,
 } from './firestoreUsage';
 
 export const phoneOptions = {
@@ -44,6 +45,16 @@ export function launchOptions() {
 /** Counts a page's Firestore reads and writes. */
 export function watchUsage(page) {
   const usage = createUsage();
+  // A listener sends its query as a form field.
+  page.on('request', request => {
+    if (request.url().includes('/Listen/channel')) {
+      [...new URLSearchParams(request.postData() ?? '').values()]
+        .filter(value => value.includes('structuredQuery'))
+        .forEach(value =>
+          noteQuery(JSON.parse(value).addTarget.query.structuredQuery),
+        );
+    }
+  });
   page.on('response', async response => {
     const request = response.request();
     if (
