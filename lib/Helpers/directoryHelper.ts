@@ -4,7 +4,7 @@ import {kmBetween} from './geoHelper';
 import {scanByDistance} from './nearestScanHelper';
 import {once} from './onceHelper';
 import {isOpenAt, type WorldClock} from './openingHelper';
-import {matchesTyped} from './shopSearchHelper';
+import {indexSearchTexts} from './shopSearchHelper';
 import {groupTowns} from './townHelper';
 
 export const NEAR_KM = 25;
@@ -49,7 +49,9 @@ export function indexDirectory({dealers, manifest}: DirectoryCopy) {
         new Map(Array.from(rowsByBrand(), ([id, rows]) => [id, rows.length])),
     ),
     schedules: once(() => groupBySchedule(dealers)),
-    searchTexts: once(() => dealers.map(dealer => dealer.searchText)),
+    textIndex: once(() =>
+      indexSearchTexts(dealers.map(dealer => dealer.searchText)),
+    ),
     towns: once(() => groupTowns(dealers)),
   };
 }
@@ -150,9 +152,7 @@ export function searchShops(
   origin: Coordinates | undefined,
   most: number,
 ): Dealer[] {
-  const matches = matchesTyped(text);
-  const texts = directory.searchTexts();
-  const accepts = (row: number) => matches(texts[row] as string);
+  const accepts = directory.textIndex()(text);
   return origin
     ? directory.nearest(origin, most, accepts)
     : directory.dealers.filter((_, row) => accepts(row)).slice(0, most);

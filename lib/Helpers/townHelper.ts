@@ -92,14 +92,19 @@ export function searchPlaces(
   const [name = ''] = text.split(',');
   const key = placeKey(name);
   const exactNames = cities.named(name).map(city => city.name);
-  const bundled = cities.search(text, most).map(city => {
+  const found = cities.search(text, most);
+  const foundKeys = new Set(found.map(city => placeKey(city.name)));
+  const candidates = towns.filter(
+    town => foundKeys.has(town.key) || town.key.startsWith(key),
+  );
+  const bundled = found.map(city => {
     const cityKey = placeKey(city.name);
-    const town = towns.find(
+    const town = candidates.find(
       one => one.key === cityKey && isSameTown(one, city),
     );
     return {city, town, isExact: exactNames.includes(city.name)};
   });
-  const others = towns
+  const others = candidates
     .filter(
       town =>
         key &&
