@@ -1,9 +1,6 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 
 /** A stable document id for any text, 128 bits long. */
 export function hashOf(...parts: string[]): string {
-  return createHash('sha256')
-    .update(JSON.stringify(parts))
-    .digest('hex')
-    .slice(0, 32);
+  return hash('sha256', JSON.stringify(parts)).slice(0, 32);
 }

@@ -7,7 +7,7 @@ import {
   contradict,
   diverge,
   likeness,
-  readReport,
+  readWording,
   type Report,
 } from './storyLikenessHelper';
 
@@ -17,6 +17,8 @@ export const STORY_WINDOW_MS = 4 * DAY;
 const NEIGHBOURS_EACH_WAY = 40;
 const LINKS_PER_ITEM = 12;
 const MEMBERS_CHECKED = 12;
+
+const MOST_READINGS = 10_000;
 
 export interface StoryItem {
   id: string;
@@ -38,31 +40,62 @@ interface Story {
   members: Entry[];
 }
 
+interface Reading {
+  words: Word[];
+  rareStems: string[];
+  isChatter: boolean;
+  wording?: ReturnType<typeof readWording>;
+}
+
+/** Titles already read, which a caller may keep for as long as its catalogue. */
+export type Readings = Map<string, Reading>;
+
 interface Entry {
   item: StoryItem;
   isFresh: boolean;
   /** Its place in time among all entries. */
   rank: number;
-  words: Word[];
+  reading: Reading;
   story: Story;
   /** Its place in the list, by time, of each of its brands and rare words. */
   places: {list: Entry[]; at: number}[];
   report?: Report;
 }
 
-const keysOf = ({brandIds}: StoryItem, words: Word[]) => [
+function readingOf(title: string, readings: Readings): Reading {
+  let reading = readings.get(title);
+  if (!reading) {
+    const words = readWords(title);
+    reading = {
+      words,
+      rareStems: words.filter(isRare).map(({stem}) => stem),
+      isChatter: isChatter(words),
+    };
+    if (readings.size === MOST_READINGS) {
+      readings.clear();
+    }
+    readings.set(title, reading);
+  }
+  return reading;
+}
+
+const keysOf = ({brandIds}: StoryItem, {rareStems}: Reading) => [
   ...brandIds,
-  ...words.filter(isRare).map(({stem}) => stem),
+  ...rareStems,
 ];
 
-function indexEntries(fresh: StoryItem[], known: KnownStoryItem[]): Entry[] {
+function indexEntries(
+  fresh: StoryItem[],
+  known: KnownStoryItem[],
+  readings: Readings,
+): Entry[] {
   const knownStories = new Map<string | undefined, Story>(
     known.map(({storyId}) => [storyId, {knownId: storyId, members: []}]),
   );
   // Only what a fresh item can look up is indexed.
   const lists = new Map<string, Entry[]>(
     fresh
-      .flatMap(item => keysOf(item, readWords(item.title)))
+      .flatMap(item => keysOf(item, readingOf(item.title, readings)))
       .map(key => [key, []]),
   );
   return [
@@ -74,21 +107,21 @@ function indexEntries(fresh: StoryItem[], known: KnownStoryItem[]): Entry[] {
         a.publishedAt - b.publishedAt || (a.id < b.id ? -1 : 1),
     )
     .map(({item, storyId}, rank) => {
-      const words = readWords(item.title);
+      const reading = readingOf(item.title, readings);
       const story = knownStories.get(storyId) ?? {members: []};
       const entry: Entry = {
         item,
         isFresh: storyId === undefined,
         rank,
-        words,
+        reading,
         story,
         places: [],
       };
       story.members.push(entry);
-      const ownLists = keysOf(item, words)
+      const ownLists = keysOf(item, reading)
         .map(key => lists.get(key))
         .filter(list => list !== undefined);
-      if (ownLists.length > 0 && !isChatter(words)) {
+      if (ownLists.length > 0 && !reading.isChatter) {
         entry.places = [...new Set(ownLists)].map(list => ({
           list,
           at: list.push(entry) - 1,
@@ -128,15 +161,22 @@ export function assignStories(
   fresh: StoryItem[],
   known: KnownStoryItem[],
   catalogue: Catalogue,
+  readings: Readings = new Map(),
 ): Map<string, string> {
   const findMentions = mentionFinderFor(catalogue);
   const brandById = new Map(catalogue.brands.map(brand => [brand.id, brand]));
+  const wordingOf = (reading: Reading) =>
+    (reading.wording ??= readWording(
+      reading.words,
+      findMentions(reading.words),
+    ));
   const reportOf = (entry: Entry) =>
-    (entry.report ??= readReport(entry.words, findMentions(entry.words), {
+    (entry.report ??= {
       brands: entry.item.brandIds.flatMap(id => brandById.get(id) ?? []),
       publishedAt: entry.item.publishedAt,
       isThread: entry.item.type === 'forum',
-    }));
+      ...wordingOf(entry.reading),
+    });
   // One source seldom reports a story twice, so its two items must be alike themselves.
   const clash = (a: Entry, b: Entry) =>
     contradict(reportOf(a), reportOf(b)) ||
@@ -151,7 +191,9 @@ export function assignStories(
         b.members.slice(0, MEMBERS_CHECKED).some(other => clash(one, other)),
       );
 
-  const entries = indexEntries(fresh, known).filter(entry => entry.isFresh);
+  const entries = indexEntries(fresh, known, readings).filter(
+    entry => entry.isFresh,
+  );
   const links = entries.flatMap(entry =>
     candidatesFor(entry)
       .map(other => ({

@@ -139,15 +139,11 @@ const nameOtherVersions = (a: Report, b: Report, kinds: ClueKind[]) =>
 const sharedBrands = (a: Report, b: Report) =>
   a.brands.filter(brand => b.brands.includes(brand));
 
-export function readReport(
-  words: Word[],
-  mentions: Mention[],
-  facts: Pick<Report, 'brands' | 'publishedAt' | 'isThread'>,
-): Report {
+/** The part of a report that its title alone decides. */
+export function readWording(words: Word[], mentions: Mention[]) {
   const clues = readClues(words, mentions);
   const kinds = [...clues.values()];
   return {
-    ...facts,
     clues,
     isAnnouncement: announces(words),
     isAboutAWatch:

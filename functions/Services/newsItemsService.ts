@@ -22,7 +22,7 @@ import {
   recentHeadlines,
   type Headline,
 } from '../Helpers/recentHeadlinesHelper';
-import {assignStories} from '../Helpers/storyHelper';
+import {assignStories, type Readings} from '../Helpers/storyHelper';
 import {readCatalogue} from './catalogueService';
 import {
   ledgerWrite,
@@ -60,22 +60,28 @@ export function newsItemWrite({id, ...item}: NewsItem): Write {
   ];
 }
 
-let lastCatalogue: {version?: Timestamp; content: Catalogue} | undefined;
+let warm:
+  | {version?: Timestamp; catalogue: Catalogue; readings: Readings}
+  | undefined;
 
-/** Decoding and indexing the catalogue outweighs a quiet run, so a warm instance keeps it until it changes. */
+/** Reading the catalogue and recent titles outweighs a quiet run, so an instance keeps both until the catalogue changes. */
 async function currentCatalogue(context: ServerContext) {
   const {db} = context;
   const [stamp] = await db.getAll(db.doc(CATALOGUE_PATH), {fieldMask: []});
   const version = stamp?.updateTime;
-  if (!version || !lastCatalogue?.version?.isEqual(version)) {
-    lastCatalogue = {version, content: await readCatalogue(context)};
+  if (!version || !warm?.version?.isEqual(version)) {
+    warm = {
+      version,
+      catalogue: await readCatalogue(context),
+      readings: new Map(),
+    };
   }
-  return lastCatalogue.content;
+  return warm;
 }
 
 async function planChanges(context: ServerContext, changes: Change[]) {
   const {db} = context;
-  const [catalogue, stored, [headlines = []]] = await Promise.all([
+  const [{catalogue, readings}, stored, [headlines = []]] = await Promise.all([
     currentCatalogue(context),
     readAll(
       db,
@@ -123,6 +129,7 @@ async function planChanges(context: ServerContext, changes: Change[]) {
     dated,
     joinableHeadlines(headlines, dated),
     catalogue,
+    readings,
   );
   dated.forEach(item => (item.storyId = storyIds.get(item.id) ?? item.id));
   const items = [...fresh.values(), ...edited];
