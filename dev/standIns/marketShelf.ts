@@ -1,4 +1,4 @@
-import {sort} from 'd3-array';
+import {least, sort} from 'd3-array';
 import {escapeUTF8} from 'entities';
 import {Router, type Request} from 'express';
 import {convert, formatMoney} from '../../lib/Helpers/moneyHelper';
@@ -24,12 +24,24 @@ export function createShelf(stock: StockItem[]) {
     relevance: next(),
   }));
   const bestFirst = sort(items, item => item.relevance);
+  const byWord = new Map<string, typeof items>();
+  for (const item of bestFirst) {
+    for (const word of item.words) {
+      const holders = byWord.get(word) ?? [];
+      holders.push(item);
+      byWord.set(word, holders);
+    }
+  }
   return {
     get: (id: unknown): ShelfItem | undefined => items[Number(id) - FIRST_ID],
     /** The items that have every word of the text. */
     search(source: MarketSource, text: string): ShelfItem[] {
       const wanted = wordsOf(text);
-      return bestFirst.filter(
+      const rarest = least(
+        wanted.map(word => byWord.get(word) ?? []),
+        holders => holders.length,
+      );
+      return (rarest ?? bestFirst).filter(
         item =>
           item.source === source && wanted.every(word => item.words.has(word)),
       );
@@ -40,8 +52,8 @@ export function createShelf(stock: StockItem[]) {
 export const parametersOf = (request: Request) =>
   request.query as Partial<Record<string, string>>;
 
-export const isWholeNumber = (text: string, least: number, most: number) =>
-  /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most;
+export const isWholeNumber = (text: string, min: number, max: number) =>
+  /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
 
 export const isBetween = (amount: number, min?: string, max?: string) =>
   amount >= Number(min || 0) && amount <= Number(max || Infinity);
