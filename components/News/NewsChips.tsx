@@ -1,5 +1,6 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faStar} from '@fortawesome/free-solid-svg-icons/faStar';
+import {sort} from 'd3-array';
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -102,10 +103,20 @@ const BrandChoice = ({brandIds, onDone}: BrandChoiceProps) => {
   const {t} = useTranslation('news');
   const catalogue = useCatalogue();
   const [chosenIds, setChosenIds] = useState(brandIds);
-  const brands = useMemo(
-    () => catalogue.data?.brands.slice().sort((a, b) => (a.id < b.id ? -1 : 1)),
-    [catalogue.data],
-  );
+  // Brands with tracked references are the ones most written about, so they lead.
+  const brands = useMemo(() => {
+    const leadIds = new Set(
+      catalogue.data?.references.map(({brandId}) => brandId),
+    );
+    return (
+      catalogue.data &&
+      sort(
+        catalogue.data.brands,
+        ({id}) => !leadIds.has(id),
+        ({id}) => id,
+      )
+    );
+  }, [catalogue.data]);
   return (
     <BrandPickerModal
       title={t('filters.pickBrands')}

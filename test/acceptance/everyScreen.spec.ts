@@ -81,6 +81,12 @@ test('no screen has a serious accessibility fault, narrow or wide, light or dark
   await openApp(page, '/more');
   await button(page, 'Sign in').click();
   await expectAccessible(page, 'Sign in');
+  await page.goto('/');
+  await button(page, 'Brands').click();
+  await expect(
+    page.getByRole('checkbox', {name: 'Audemars Piguet'}),
+  ).toBeInViewport();
+  await expectAccessible(page, 'Brand filter');
   await openApp(page, '/reports', {member: TEST_LOGINS.moderator});
   await expectAccessible(page, '/reports');
   await openApp(page, '/more', {member: TEST_LOGINS.collector});
