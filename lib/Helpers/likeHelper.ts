@@ -21,3 +21,15 @@ export function withTap(taps: LikeTap[], tap: LikeTap): LikeTap[] {
   const others = taps.filter(({postId}) => postId !== tap.postId);
   return [tap, ...others].slice(0, TAPS_KEPT);
 }
+
+/** Whatever is read from now on includes this tap. One made at sign-in may not be in the list yet. */
+export function withTapLanded(
+  taps: LikeTap[],
+  tap: LikeTap,
+  now: number,
+): LikeTap[] {
+  const latest = taps.find(({postId}) => postId === tap.postId) ?? tap;
+  return latest.holdsUntil === tap.holdsUntil
+    ? withTap(taps, {...latest, holdsUntil: now})
+    : taps;
+}

@@ -2,7 +2,12 @@ import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {setLikeCall, type LikeTap} from '../../types/post';
 import {call} from '../Apis/callables';
-import {toggled, withTap, type LikeState} from '../Helpers/likeHelper';
+import {
+  toggled,
+  withTap,
+  withTapLanded,
+  type LikeState,
+} from '../Helpers/likeHelper';
 import {MINUTE} from '../Helpers/timeHelper';
 import {useMemberWrite} from './memberWriteService';
 import {keptOffline} from './offlineCopyService';
@@ -28,18 +33,14 @@ export function useLikes() {
 
   const saveTap = useMemberWrite<LikeTap, LikeTap[]>({
     subject: 'likes',
-    async write({postId, isLiked, holdsUntil}, {uid}) {
+    async write(tap, {uid}) {
+      const {postId, isLiked} = tap;
       const {hasChanged} = await call(functions, setLikeCall, {
         postId,
         isLiked,
       });
-      // Whatever is read from now on includes this tap.
-      queryClient.setQueryData<LikeTap[]>(tapsKey(uid), shown =>
-        shown?.map(tap =>
-          tap.postId === postId && tap.holdsUntil === holdsUntil
-            ? {...tap, holdsUntil: Date.now()}
-            : tap,
-        ),
+      queryClient.setQueryData<LikeTap[]>(tapsKey(uid), (shown = NO_TAPS) =>
+        withTapLanded(shown, tap, Date.now()),
       );
       // The tap was made on an outdated heart, such as a guest's, so its count is off by one.
       if (!hasChanged) {

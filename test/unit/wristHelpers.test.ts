@@ -5,7 +5,12 @@ import {
   inWholePixels,
 } from '../../lib/Helpers/cropHelper';
 import {spellsHandle} from '../../lib/Helpers/handleHelper';
-import {likeStateOf, toggled, withTap} from '../../lib/Helpers/likeHelper';
+import {
+  likeStateOf,
+  toggled,
+  withTap,
+  withTapLanded,
+} from '../../lib/Helpers/likeHelper';
 
 describe('the crop', () => {
   const landscape = {width: 4000, height: 3000};
@@ -80,4 +85,15 @@ test.each([
   ['', false],
 ])('typing %j confirms the handle Lume_Fan: %s', (typed, isMatch) => {
   expect(spellsHandle(typed, 'Lume_Fan')).toBe(isMatch);
+});
+
+test('a like that landed unlisted outranks a read that began before it, but not a later tap', () => {
+  const tap = {postId: 'post', isLiked: true, likeCount: 1, holdsUntil: 900};
+  const halfRead = {id: 'post', isLiked: true, likeCount: 0, readAt: 10};
+  expect(likeStateOf(halfRead, withTapLanded([], tap, 20))).toEqual({
+    isLiked: true,
+    likeCount: 1,
+  });
+  const later = [{...tap, isLiked: false, likeCount: 0, holdsUntil: 901}];
+  expect(withTapLanded(later, tap, 20)).toEqual(later);
 });
