@@ -2,7 +2,7 @@ import {Picker} from '@react-native-picker/picker';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles, useColors} from '../../styles/theme';
 import {radius, space, TOUCH_TARGET, typeScale} from '../../styles/tokens';
-import {AppText} from './AppText';
+import {LabelledField} from './LabelledField';
 
 interface ChoiceFieldProps<Value> {
   label: string;
@@ -22,8 +22,7 @@ export const ChoiceField = <Value extends string>({
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={[styles.field, style]}>
-      <AppText variant="label">{label}</AppText>
+    <LabelledField label={label} style={style}>
       <View style={styles.frame}>
         <Picker
           aria-label={label}
@@ -42,12 +41,11 @@ export const ChoiceField = <Value extends string>({
           ))}
         </Picker>
       </View>
-    </View>
+    </LabelledField>
   );
 };
 
 const useStyles = makeStyles(colors => ({
-  field: {gap: space.xs},
   frame: {
     overflow: 'hidden',
     paddingHorizontal: space.sm,

@@ -1,15 +1,13 @@
 import type {Ref} from 'react';
 import {
   TextInput,
-  View,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
 import {makeStyles, useColors} from '../../styles/theme';
 import {radius, space, typeScale} from '../../styles/tokens';
-import {AppText} from './AppText';
-import {FailureText} from './FailureText';
+import {LabelledField} from './LabelledField';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -29,8 +27,11 @@ export const TextField = ({
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={[styles.field, style]}>
-      <AppText variant="label">{label}</AppText>
+    <LabelledField
+      label={label}
+      hint={error ? undefined : hint}
+      error={error}
+      style={style}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
@@ -41,18 +42,11 @@ export const TextField = ({
           Boolean(error) && styles.wrong,
         ]}
       />
-      <FailureText error={error} />
-      {hint && !error ? (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+    </LabelledField>
   );
 };
 
 const useStyles = makeStyles(colors => ({
-  field: {gap: space.xs},
   input: {
     minHeight: 46,
     paddingHorizontal: space.md,

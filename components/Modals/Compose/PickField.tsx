@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {makeStyles} from '../../../styles/theme';
 import {radius, space} from '../../../styles/tokens';
 import {AppText} from '../../Common/AppText';
-import {FailureText} from '../../Common/FailureText';
 import {Icon, type IconShape} from '../../Common/Icon';
 import {IconButton} from '../../Common/IconButton';
+import {LabelledField} from '../../Common/LabelledField';
 import {Tappable} from '../../Common/Tappable';
 
 interface PickFieldProps {
@@ -32,8 +32,7 @@ export const PickField = ({
 }: PickFieldProps) => {
   const styles = useStyles();
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{label}</AppText>
+    <LabelledField label={label} hint={hint} error={error}>
       <View style={[styles.frame, Boolean(error) && styles.wrong]}>
         <Tappable
           aria-label={`${label}: ${value ?? placeholder}`}
@@ -48,18 +47,11 @@ export const PickField = ({
           <IconButton icon={faCircleXmark} color="outline" {...clear} />
         ) : null}
       </View>
-      <FailureText error={error} />
-      {hint ? (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+    </LabelledField>
   );
 };
 
 const useStyles = makeStyles(colors => ({
-  field: {gap: space.xs},
   frame: {
     flexDirection: 'row',
     borderRadius: radius.md,
