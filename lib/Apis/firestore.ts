@@ -13,6 +13,7 @@ import {SECOND} from '../Helpers/timeHelper';
 import {reportBackend} from './reachability';
 
 const DEADLINE_MS = 10 * SECOND;
+const MOST_DISJUNCTIONS = 30;
 // The lite SDK reports a request that got no HTTP answer as "unknown".
 const UNREACHABLE_CODES = ['unknown', 'unavailable', 'deadline-exceeded'];
 
@@ -64,5 +65,13 @@ export async function readDocs<T>(
   const {docs} = await awaitFirestore(getDocs(query));
   return docs.map(snapshot =>
     schema.parse({id: snapshot.id, ...snapshot.data()}),
+  );
+}
+
+/** One list for each query. Another filter's alternatives multiply toward the same limit. */
+export function splitForQueries<T>(values: T[], otherAlternatives = 1): T[][] {
+  const size = Math.floor(MOST_DISJUNCTIONS / otherAlternatives);
+  return Array.from({length: Math.ceil(values.length / size)}, (_, index) =>
+    values.slice(index * size, (index + 1) * size),
   );
 }

@@ -22,13 +22,12 @@ import {
   type NewsSearch,
 } from '../../types/news';
 import {matchesSearch, newestFirst, rangeStart} from '../Helpers/newsHelper';
-import {awaitFirestore, readDocs} from './firestore';
+import {awaitFirestore, readDocs, splitForQueries} from './firestore';
 
 export const NEWS_PAGE_SIZE = 20;
 // A page gives up after this many unwanted items, and the reader may ask for more.
 const MOST_SKIPPED = 1000;
 const LARGEST_BATCH = 200;
-const MOST_DISJUNCTIONS = 30;
 // Firestore bills a count of up to this many as one read.
 const MOST_COUNTED = 1000;
 
@@ -105,14 +104,14 @@ export function fetchNewsPage(
   if (brandIds.length === 0) {
     return fillPage([newsQuery(db, ...conditions)], request);
   }
-  // Types and brands multiply toward Firestore's limit, so many brands take several queries.
-  const step = MOST_DISJUNCTIONS / (isByType ? types.length : 1);
-  const queries: Query[] = [];
-  for (let from = 0; from < brandIds.length; from += step) {
-    const some = brandIds.slice(from, from + step);
-    const byBrand = where('brandIds', 'array-contains-any', some);
-    queries.push(newsQuery(db, ...conditions, byBrand));
-  }
+  const queries = splitForQueries(brandIds, isByType ? types.length : 1).map(
+    ids =>
+      newsQuery(
+        db,
+        ...conditions,
+        where('brandIds', 'array-contains-any', ids),
+      ),
+  );
   return fillPage(queries, request);
 }
 

@@ -21,10 +21,9 @@ import {
   type PostPage,
   type StoredPost,
 } from '../../types/post';
-import {readDoc, readDocs} from './firestore';
+import {readDoc, readDocs, splitForQueries} from './firestore';
 
 export const POSTS_PER_PAGE = 12;
-const MOST_IN_VALUES = 30;
 
 const likeSchema = z.object({postId: z.string()});
 
@@ -44,13 +43,11 @@ function conditionsOf(filter: PostFilter, uid?: string) {
       return [[isVisible], ...ownWith(['hidden'])];
     case 'own':
       return ownWith(['visible', 'hidden']);
-    case 'brands': {
-      const {brandIds} = filter;
-      const length = Math.ceil(brandIds.length / MOST_IN_VALUES);
-      return Array.from({length}, (_, index) => index * MOST_IN_VALUES)
-        .map(start => brandIds.slice(start, start + MOST_IN_VALUES))
-        .map(ids => [where('brandId', 'in', ids), isVisible]);
-    }
+    case 'brands':
+      return splitForQueries(filter.brandIds).map(ids => [
+        where('brandId', 'in', ids),
+        isVisible,
+      ]);
   }
 }
 
